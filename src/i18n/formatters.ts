@@ -1,0 +1,82 @@
+import { t } from 'i18next';
+
+import type { Weekday } from '@/domain/days';
+import type { DayKey, DoseUnit, Instant, TimeOfDay, VolumeUnit } from '@/domain/model';
+import { toTimeOfDay } from '@/domain/timeOfDay';
+import { convertFromMl } from '@/domain/volume';
+
+export interface LocaleSettings {
+  languageTag: string;
+  decimalSeparator: string;
+  uses24HourClock: boolean;
+  firstWeekday: Weekday;
+}
+
+const DAY_FORMATS = {
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  weekdayDayMonthYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  shortDayMonth: { day: 'numeric', month: 'short' },
+  shortDayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  monthYear: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DayFormat = keyof typeof DAY_FORMATS;
+
+export interface Formatters {
+  formatNumber(value: number): string;
+  /** Formats `value` for an editable field: no group separators, which editing would garble. */
+  formatInput(value: number): string;
+  /** `formatAmount(8.5, 'oz')` is "8.5 oz". */
+  formatAmount(value: number, unit: string): string;
+  /** `formatVolume(250, 'oz')` is "8.5 oz". */
+  formatVolume(amountMl: number, unit: VolumeUnit): string;
+  formatDose(dose: { doseAmount: number; doseUnit: DoseUnit }): string;
+  formatTimeOfDay(time: TimeOfDay): string;
+  formatTime(time: Date | Instant | number): string;
+  formatDay(day: DayKey, format: DayFormat): string;
+}
+
+export function createFormatters(locale: LocaleSettings): Formatters {
+  const { languageTag, decimalSeparator, uses24HourClock } = locale;
+  const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 3 });
+  const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+  // Constructing an Intl formatter is slow on a phone, so each is created on first use.
+  const dateFormats = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+
+  /** Formats wall-clock fields as UTC, so the output does not depend on the time zone. */
+  function formatWallClock(
+    day: DayKey,
+    time: TimeOfDay,
+    options: Intl.DateTimeFormatOptions,
+  ): string {
+    const dateFormat =
+      dateFormats.get(options) ??
+      new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC', calendar: 'gregory' });
+    dateFormats.set(options, dateFormat);
+    return dateFormat.format(new Date(`${day}T${time}:00Z`));
+  }
+
+  const formatNumber = (value: number): string => numberFormat.format(value);
+  const formatAmount = (value: number, unit: string): string => `${formatNumber(value)} ${unit}`;
+  const formatTimeOfDay = (time: TimeOfDay): string =>
+    formatWallClock('2000-01-01', time, timeOptions);
+
+  return {
+    formatNumber,
+    formatAmount,
+    formatTimeOfDay,
+    formatInput: (value) => String(value).replace('.', decimalSeparator),
+    formatVolume: (amountMl, unit) => formatAmount(convertFromMl(amountMl, unit), unit),
+    formatDose: ({ doseAmount, doseUnit }) =>
+      formatAmount(doseAmount, t(`common.doseUnit.${doseUnit}`, { count: doseAmount })),
+    formatTime: (time) => formatTimeOfDay(toTimeOfDay(time)),
+    formatDay: (day, format) => formatWallClock(day, '12:00', DAY_FORMATS[format]),
+  };
+}
