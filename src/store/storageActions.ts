@@ -1,0 +1,56 @@
+import { type AppStore, INITIAL_MAIN_DATA } from './appStore';
+import { catchReadFailure, findFirstUseInstant, includeDays } from './monthLoading';
+import { selectMainData } from './selectors';
+
+/** Reads the main file and today's months, once. On failure it sets `readFailure`. */
+export function loadStore(store: AppStore): void {
+  if (store.getState().isLoaded) return;
+  catchReadFailure(store, () => {
+    store.setState(store.repository.readMainData() ?? INITIAL_MAIN_DATA);
+    const { today, onboardedAt } = store.getState();
+    const months = includeDays(store, {}, today, today);
+    if (store.getState().recovery && onboardedAt) {
+      // A previous copy can be older than the files beside it, so cached values are rebuilt.
+      const firstUseAt = findFirstUseInstant(store, months, onboardedAt);
+      store.setState({ firstUseAt, streakCheckpoint: null });
+    }
+    store.setState({ months, isLoaded: true, readFailure: null });
+  });
+}
+
+/** Writes every unsaved change now. Returns true when the store's data is on disk. */
+export function saveStore(store: AppStore): boolean {
+  const state = store.getState();
+  if (!state.isLoaded) return false;
+  if (!state.profile.onboarded) return true;
+
+  let hasSaveFailed = false;
+  try {
+    store.repository.save(selectMainData(state), state.months);
+  } catch {
+    hasSaveFailed = true;
+  }
+  if (hasSaveFailed !== state.hasSaveFailed) store.setState({ hasSaveFailed });
+  return !hasSaveFailed;
+}
+
+/** Removes every file and resets the store to a fresh install. Throws when a file remains. */
+export function deleteStoredData(store: AppStore): void {
+  store.repository.deleteAll();
+  store.setState({
+    ...INITIAL_MAIN_DATA,
+    months: {},
+    lastChange: null,
+    readFailure: null,
+    recovery: null,
+    hasSaveFailed: false,
+  });
+}
+
+export function dismissRecovery(store: AppStore): void {
+  store.setState({ recovery: null });
+}
+
+export function clearReadFailure(store: AppStore): void {
+  store.setState({ readFailure: null });
+}
