@@ -1,0 +1,1 @@
+export { ProteinSheet as default } from '@/features/logging/screens/ProteinSheet';

@@ -1,0 +1,1 @@
+export { DailyGoalsScreen as default } from '@/features/settings/screens/DailyGoalsScreen';

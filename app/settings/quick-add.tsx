@@ -1,0 +1,1 @@
+export { QuickAddAmountsScreen as default } from '@/features/settings/screens/QuickAddAmountsScreen';

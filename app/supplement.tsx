@@ -1,0 +1,1 @@
+export { SupplementEditorScreen as default } from '@/features/supplements/screens/SupplementEditorScreen';

@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { StorageBanner } from './StorageBanner';
+import { TabPage, type TabPageProps } from './TabPage';
+import { SPACE } from '../theme/metrics';
+
+/** The space below the content that a toast at the bottom occupies. */
+const TOAST_CLEARANCE = 66;
+
+/**
+ * A tab with scrolling content. When the content overflows, the toast covers the header instead,
+ * so that it never covers a logging control.
+ */
+export function ScrollingTabPage({
+  children,
+  ...pageProps
+}: Omit<TabPageProps, 'toastPosition'>): ReactNode {
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+
+  return (
+    <TabPage {...pageProps} toastPosition={isOverflowing ? 'top' : 'bottom'}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        showsVerticalScrollIndicator={false}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        contentContainerStyle={styles.container}
+      >
+        <View style={styles.content}>
+          <StorageBanner />
+          {children}
+        </View>
+      </ScrollView>
+    </TabPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingBottom: TOAST_CLEARANCE },
+  content: { flexGrow: 1, gap: SPACE.gap, paddingHorizontal: SPACE.gutter },
+});
