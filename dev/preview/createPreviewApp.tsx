@@ -1,0 +1,33 @@
+import { AppRoot } from '@/AppRoot';
+import { createAppRuntime } from '@/services/appRuntime';
+import type { ComponentType } from 'react';
+
+import { LocalStorageFileStore } from './LocalStorageFileStore';
+import { applyDeviceOptions, applyProfileOptions } from './previewOptions';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { MemoryFileStore } from '../fakes/MemoryFileStore';
+import { applyScenario, isScenarioName } from '../scenarios/scenarios';
+
+declare global {
+  var fakeServices: FakeServices | undefined;
+}
+
+/** Creates the real app on fake services, as the page's query configures them. */
+export function createPreviewApp(): ComponentType {
+  const query = new URLSearchParams(location.search);
+  const scenario = query.get('scenario');
+  const services = createFakeServices(
+    scenario ? new MemoryFileStore() : new LocalStorageFileStore(),
+  );
+  globalThis.fakeServices = services;
+
+  applyDeviceOptions(services, query);
+  if (isScenarioName(scenario)) applyScenario(services, scenario);
+  const runtime = createAppRuntime(services);
+  applyProfileOptions(runtime, query);
+  addEventListener('pagehide', () => services.lifecycle.setActive(false));
+
+  return function PreviewApp() {
+    return <AppRoot runtime={runtime} />;
+  };
+}
