@@ -1,1 +1,49 @@
-export const history = {} as const;
+export const history = {
+  since: 'Since {{day}}',
+  viewLabel: 'View',
+  view: { list: 'List', week: 'Week', month: 'Month' },
+  type: { water: 'Water', protein: 'Protein', dose: 'Supplements' },
+  widgetTime: '{{time}} · Widget',
+  totals: {
+    water: '{{amount}} of water',
+    protein: '{{amount}} of protein',
+    dose_one: '{{taken}} of {{count}} dose',
+    dose_other: '{{taken}} of {{count}} doses',
+    doseFraction: '{{taken}}/{{count}}',
+  },
+  add: {
+    action: 'Add an entry',
+    toDay: 'Add to this day',
+    title: 'What did you have?',
+    water: 'Water',
+    protein: 'Protein',
+    dose: 'Supplement',
+  },
+  empty: {
+    title: 'Nothing logged yet',
+    message: 'Every drink, protein entry and dose you log shows up here.',
+    action: 'Add your first entry',
+  },
+  noMatches: {
+    water: 'No water entries',
+    protein: 'No protein entries',
+    dose: 'No supplement entries',
+    message: 'Nothing in your history matches this filter.',
+    action: 'Show everything',
+  },
+  older: {
+    loading: 'Loading older entries',
+    unreadable: 'Older entries can’t be opened right now.',
+    retry: 'Try again',
+  },
+  calendar: {
+    previous: { week: 'Previous week', month: 'Previous month' },
+    next: { week: 'Next week', month: 'Next month' },
+    today: 'Today, {{day}}',
+    completion: '{{day}}, {{percent}}% complete',
+    future: '{{day}}, still to come',
+    beforeFirstUse: '{{day}}, before you started',
+    emptyDay: 'Nothing logged on this day',
+    emptyDayBeforeFirstUse: 'This was before you started',
+  },
+} as const;

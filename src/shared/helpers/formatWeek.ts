@@ -1,0 +1,31 @@
+import { getDayStart, toMonthKey } from '@/domain/days';
+import type { DayKey } from '@/domain/model';
+import type { DayRange } from '@/domain/periods';
+import type { Formatters } from '@/i18n/formatters';
+
+export function isSameYear(left: DayKey, right: DayKey): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
+}
+
+/**
+ * Returns "11–17 January" or "28 Dec – 3 Jan", with the year unless the week ends in the year of
+ * `today`. Hermes has no `Intl.DateTimeFormat.formatRange`.
+ */
+export function formatWeek(
+  { firstDay, lastDay }: DayRange,
+  today: DayKey,
+  { formatDay, formatNumber }: Formatters,
+): string {
+  const hasYear = !isSameYear(lastDay, today);
+
+  if (!hasYear && toMonthKey(firstDay) === toMonthKey(lastDay)) {
+    const firstNumber = formatNumber(getDayStart(firstDay).getDate());
+    const lastNumber = formatNumber(getDayStart(lastDay).getDate());
+    // The locale decides which side of the day number the month is on.
+    const monthParts = formatDay(lastDay, 'dayMonth').split(lastNumber);
+    if (monthParts.length === 2) return monthParts.join(`${firstNumber}–${lastNumber}`);
+  }
+
+  const end = formatDay(lastDay, hasYear ? 'shortDayMonthYear' : 'shortDayMonth');
+  return `${formatDay(firstDay, 'shortDayMonth')} – ${end}`;
+}
