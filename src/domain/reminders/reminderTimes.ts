@@ -1,0 +1,39 @@
+import type { DayKey, ReminderSetting, TimeOfDay } from '../model';
+import type { WakingHours } from '../pace';
+import { combineDayAndTime, fromMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from '../timeOfDay';
+
+/** Returns the length of a window. An `end` before `start` is on the next day. */
+export function countWindowMinutes(start: TimeOfDay, end: TimeOfDay): number {
+  return (toMinuteOfDay(end) - toMinuteOfDay(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+/** Lists the minutes of the day from `start` through `end` at steps of `intervalMin`. */
+export function listIntervalMinutes(
+  start: TimeOfDay,
+  end: TimeOfDay,
+  intervalMin: number,
+): number[] {
+  const startMinute = toMinuteOfDay(start);
+  const windowMinutes = countWindowMinutes(start, end);
+  const minutes = [];
+  for (let offset = 0; offset <= windowMinutes; offset += intervalMin) {
+    minutes.push((startMinute + offset) % MINUTES_PER_DAY);
+  }
+  return minutes;
+}
+
+/** Lists the minutes of the day at which a fixed or interval setting fires. */
+export function listSettingMinutes(setting: ReminderSetting, hours: WakingHours): number[] {
+  if (setting.mode === 'fixed') return setting.fixedTimes.map(toMinuteOfDay);
+  if (setting.mode !== 'interval' || setting.intervalMin === null) return [];
+  return listIntervalMinutes(hours.wakeTime, hours.sleepTime, setting.intervalMin);
+}
+
+export function resolveFireTime(day: DayKey, minuteOfDay: number): number {
+  return combineDayAndTime(day, fromMinuteOfDay(minuteOfDay)).getTime();
+}
+
+/** A time that daylight saving skips can resolve to the same instant as a later one. */
+export function listDistinctFireTimes(day: DayKey, minutes: readonly number[]): number[] {
+  return [...new Set(minutes.map((minute) => resolveFireTime(day, minute)))];
+}

@@ -1,0 +1,82 @@
+import { t } from 'i18next';
+
+import type { Supplement } from '@/domain/model';
+import { getReminderId, type Reminder } from '@/domain/reminders/reminder';
+import type { ScheduledNotification } from '@/domain/scheduledNotification';
+import { ML_PER_OZ } from '@/domain/volume';
+import type { AppState } from '@/store/appStore';
+
+type WordingState = Pick<AppState, 'formatters' | 'profile'>;
+type Content = Pick<ScheduledNotification, 'title' | 'body'> & Partial<ScheduledNotification>;
+
+/** Formats `deficitMl` in whole units of the user's choice: "263 ml" or "8 oz". */
+export function formatDeficit(deficitMl: number, { formatters, profile }: WordingState): string {
+  const deficit = profile.unitVolume === 'oz' ? deficitMl / ML_PER_OZ : deficitMl;
+  return formatters.formatAmount(Math.round(deficit), profile.unitVolume);
+}
+
+function createWaterContent(body: string, { formatters, profile }: WordingState): Content {
+  const [, amountMl] = profile.quickAddMl;
+  const amount = formatters.formatVolume(amountMl, profile.unitVolume);
+  return {
+    title: t('reminders.notification.waterTitle'),
+    body,
+    actionTitle: t('reminders.notification.addWater', { amount }),
+    amountMl,
+  };
+}
+
+export function joinSupplementNames(supplements: readonly Supplement[]): string {
+  return supplements.map(({ name }) => name).join(', ');
+}
+
+function createDoseContent(supplements: Supplement[], { formatters }: WordingState): Content {
+  const refId = supplements.map(({ id }) => id).join(',');
+  const [supplement] = supplements;
+  if (supplement && supplements.length === 1) {
+    return {
+      title: t('reminders.notification.doseTitle', { name: supplement.name }),
+      body: t('reminders.notification.doseBody', { dose: formatters.formatDose(supplement) }),
+      actionTitle: t('reminders.notification.take'),
+      refId,
+    };
+  }
+  return {
+    title: t('reminders.notification.doseGroupTitle', { count: supplements.length }),
+    body: joinSupplementNames(supplements),
+    actionTitle: t('reminders.notification.takeAll'),
+    refId,
+  };
+}
+
+function createContent(reminder: Reminder, state: WordingState): Content {
+  switch (reminder.target) {
+    case 'smartWater': {
+      const deficit = formatDeficit(reminder.deficitMl, state);
+      return createWaterContent(t('reminders.notification.smartBody', { deficit }), state);
+    }
+    case 'water':
+      return createWaterContent(t('reminders.notification.waterBody'), state);
+    case 'dose':
+      return createDoseContent(reminder.supplements, state);
+    case 'protein':
+    case 'renewal':
+      return {
+        title: t(`reminders.notification.${reminder.target}Title`),
+        body: t(`reminders.notification.${reminder.target}Body`),
+      };
+  }
+}
+
+/** Words `reminder` in the user's language and units. */
+export function createNotification(reminder: Reminder, state: WordingState): ScheduledNotification {
+  return {
+    id: getReminderId(reminder),
+    target: reminder.target,
+    fireAt: new Date(reminder.fireAtMs).toISOString(),
+    refId: null,
+    actionTitle: null,
+    amountMl: null,
+    ...createContent(reminder, state),
+  };
+}
