@@ -29,3 +29,7 @@ export function calculateExpectedMl(hours: WakingHours, goalMl: number, time: Ti
   const elapsedMinutes = countWakingMinutes(hours, toMinuteOfDay(time));
   return (goalMl * elapsedMinutes) / countWakingMinutes(hours, MINUTES_PER_DAY);
 }
+
+export function areWakingHoursValid({ wakeTime, sleepTime }: WakingHours): boolean {
+  return wakeTime !== sleepTime;
+}

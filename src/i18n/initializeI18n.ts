@@ -6,6 +6,7 @@ import { history } from './en/history';
 import { insights } from './en/insights';
 import { logging } from './en/logging';
 import { onboarding } from './en/onboarding';
+import { profile } from './en/profile';
 import { reminders } from './en/reminders';
 import { settings } from './en/settings';
 import { supplements } from './en/supplements';
@@ -18,6 +19,7 @@ const translation = {
   insights,
   logging,
   onboarding,
+  profile,
   reminders,
   settings,
   supplements,

@@ -1,1 +1,20 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  tagline: 'Water, protein and supplements, logged in a tap. Reminders only when you need them.',
+  privacy: 'No account. Everything stays on your phone.',
+  getStarted: 'Get started',
+  skip: 'Skip',
+  continue: 'Continue',
+  finish: 'Start tracking',
+  step: 'Step {{step}} of {{total}}',
+  body: { title: 'About you', subtitle: 'Your weight and activity set your daily goals.' },
+  hours: {
+    title: 'Your day',
+    subtitle: 'Brimful spreads your water over the hours you’re awake.',
+    duration: '{{hours}} h',
+    durationWithMinutes: '{{hours}} h {{minutes}} min',
+    awake: 'awake',
+    smartTitle: 'Smart reminders',
+    smartHint: 'Only when you fall behind, and never while you sleep.',
+  },
+  goals: { title: 'Your daily goals', subtitle: '{{suggestion}} Change them any time.' },
+} as const;

@@ -1,1 +1,47 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  you: 'You',
+  profile: 'Profile',
+  goals: 'Goals',
+  reminders: 'Reminders',
+  logging: 'Logging',
+  quickAdd: 'Quick add',
+  widgets: 'Widgets',
+  haptics: 'Haptics',
+  theme: 'Theme',
+  themeOption: { system: 'System', light: 'Light', dark: 'Dark' },
+  data: {
+    heading: 'Your data',
+    privacyTitle: 'Private by design',
+    privacy:
+      'Everything stays on this phone. Brimful has no account, collects nothing and shares nothing.',
+    delete: 'Delete all data',
+    deleteTitle: 'Delete all data?',
+    deleteMessage:
+      'Your profile, logs, supplements and reminders will be erased from this phone. This can’t be undone.',
+    deleteConfirm: 'Delete everything',
+    deleteError: 'Some data couldn’t be deleted. Please try again.',
+    version: 'Brimful {{version}}',
+  },
+  goalOffer: {
+    title: 'Update your goals?',
+    message: 'Brimful now suggests {{suggested}} a day. Your goals are {{current}}.',
+    confirm: 'Use suggested goals',
+    cancel: 'Keep my goals',
+  },
+  goalsPage: {
+    trackProtein: 'Track protein',
+    trackProteinHint: 'Shown on Today and in Insights',
+    use: 'Use',
+    useLabel: 'Use suggested goals',
+    noWeightTitle: 'Get a suggestion',
+    noWeightHint: 'Add your weight in Profile.',
+    note: 'Changes apply from today. Earlier days keep the goals they had.',
+  },
+  quickAddPage: {
+    first: 'First amount',
+    second: 'Second amount',
+    third: 'Third amount',
+    note: 'Swiping the glass adds the second amount. Widgets show the second and third.',
+  },
+} as const;

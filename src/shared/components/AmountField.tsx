@@ -11,10 +11,8 @@ import type { NumericField } from '../hooks/useNumericField';
 import { useAppTheme } from '../providers/AppThemeProvider';
 import { MIN_TOUCH_SIZE, SPACE } from '../theme/metrics';
 import type { HueName } from '../theme/palette';
-import { FONT_FAMILY, TEXT_VARIANTS } from '../theme/typography';
+import { DIGIT_WIDTH_EM, FONT_FAMILY, TEXT_VARIANTS } from '../theme/typography';
 
-/** The advance width of a Nunito digit, in em. */
-const DIGIT_WIDTH_EM = 0.6;
 /** The width that the gutters, the two buttons and the unit take from the window. */
 const RESERVED_WIDTH = 200;
 const CURSOR_WIDTH = 6;

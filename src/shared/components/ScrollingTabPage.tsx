@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { StorageBanner } from './StorageBanner';
 import { TabPage, type TabPageProps } from './TabPage';
@@ -11,6 +12,7 @@ const TOAST_CLEARANCE = 66;
 /**
  * A tab with scrolling content. When the content overflows, the toast covers the header instead,
  * so that it never covers a logging control.
+ * The scroll view is Gesture Handler's, so that a swipe and a scroll exclude each other.
  */
 export function ScrollingTabPage({
   children,

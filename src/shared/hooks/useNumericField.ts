@@ -27,6 +27,8 @@ export interface NumericField {
   isDirty: boolean;
   setText: (text: string) => void;
   setValue: (value: number) => void;
+  /** Shows the error of a field that was left empty. */
+  revealError: () => void;
   /** Adds `delta`, within the limits. An invalid field counts as 0. */
   step: (delta: number) => void;
 }
@@ -69,6 +71,7 @@ export function useNumericField(options: NumericFieldOptions): NumericField {
     isDirty: text !== initialText,
     setText: setEditedText,
     setValue,
+    revealError: () => setEditedText(text),
     step(delta) {
       const sum = roundToDecimals((value ?? 0) + delta, limits.decimalCount);
       setValue(clamp(sum, limits.min, limits.max));

@@ -5,6 +5,9 @@ export const FONT_FAMILY = {
   black: 'Nunito_900Black',
 } as const;
 
+/** The advance width of a Nunito digit, in em. */
+export const DIGIT_WIDTH_EM = 0.6;
+
 interface TextVariantStyle {
   fontFamily: string;
   fontSize: number;
