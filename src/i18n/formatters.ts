@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 
 import type { Weekday } from '@/domain/days';
-import type { DayKey, DoseUnit, Instant, TimeOfDay, VolumeUnit } from '@/domain/model';
+import type { DayKey, DoseUnit, Instant, TimeOfDay, VolumeUnit, WeightUnit } from '@/domain/model';
 import { toTimeOfDay } from '@/domain/timeOfDay';
 import { convertFromMl } from '@/domain/volume';
+import { convertFromKg } from '@/domain/weight';
 
 export interface LocaleSettings {
   languageTag: string;
@@ -35,6 +36,7 @@ export interface Formatters {
   formatAmount(value: number, unit: string): string;
   /** `formatVolume(250, 'oz')` is "8.5 oz". */
   formatVolume(amountMl: number, unit: VolumeUnit): string;
+  formatWeight(weightKg: number, unit: WeightUnit): string;
   formatDose(dose: { doseAmount: number; doseUnit: DoseUnit }): string;
   formatTimeOfDay(time: TimeOfDay): string;
   formatTime(time: Date | Instant | number): string;
@@ -74,6 +76,7 @@ export function createFormatters(locale: LocaleSettings): Formatters {
     formatTimeOfDay,
     formatInput: (value) => String(value).replace('.', decimalSeparator),
     formatVolume: (amountMl, unit) => formatAmount(convertFromMl(amountMl, unit), unit),
+    formatWeight: (weightKg, unit) => formatAmount(convertFromKg(weightKg, unit), unit),
     formatDose: ({ doseAmount, doseUnit }) =>
       formatAmount(doseAmount, t(`common.doseUnit.${doseUnit}`, { count: doseAmount })),
     formatTime: (time) => formatTimeOfDay(toTimeOfDay(time)),

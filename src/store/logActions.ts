@@ -73,7 +73,7 @@ export function createProteinLog(
 
 export function createDoseLog(
   store: AppStore,
-  { id: supplementId, doseAmount, doseUnit }: Supplement,
+  { id: supplementId, doseAmount, doseUnit }: Pick<Supplement, 'id' | 'doseAmount' | 'doseUnit'>,
   takenAt: Instant = getCurrentInstant(store),
 ): DoseLog {
   return {

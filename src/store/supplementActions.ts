@@ -1,8 +1,11 @@
+import { filterLogsByType } from '@/domain/logs';
 import type { Supplement } from '@/domain/model';
 
 import type { AppStore } from './appStore';
 import { setStateFromToday } from './dayStateActions';
 import { refreshTime } from './deviceActions';
+import { deleteLog } from './logActions';
+import { selectTodaySummary } from './selectors';
 
 export type SupplementFields = Omit<Supplement, 'id' | 'active' | 'createdAt'>;
 
@@ -35,4 +38,11 @@ export function updateSupplement(
 /** The record stays, inactive, because its dose logs display its name. */
 export function deleteSupplement(store: AppStore, id: string): void {
   updateSupplement(store, id, { active: false });
+}
+
+/** Removes the supplement's latest dose of today. Returns false when it has none. */
+export function deleteLatestDose(store: AppStore, id: string): boolean {
+  const doseLogs = filterLogsByType(selectTodaySummary(store.getState()).logs, 'dose');
+  const latestDose = doseLogs.findLast((log) => log.supplementId === id);
+  return latestDose !== undefined && deleteLog(store, latestDose);
 }

@@ -33,7 +33,6 @@ export const settings = {
     trackProtein: 'Track protein',
     trackProteinHint: 'Shown on Today and in Insights',
     use: 'Use',
-    useLabel: 'Use suggested goals',
     noWeightTitle: 'Get a suggestion',
     noWeightHint: 'Add your weight in Profile.',
     note: 'Changes apply from today. Earlier days keep the goals they had.',

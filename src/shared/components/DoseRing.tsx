@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useAppTheme } from '../providers/AppThemeProvider';
 import { Icon } from './Icon';
 import { ProgressRing } from './ProgressRing';
+import { useAppTheme } from '../providers/AppThemeProvider';
 
 /** More segments than this would be too short to read, so the ring becomes continuous. */
 const MAX_SEGMENT_COUNT = 8;

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { LogType } from '@/domain/model';
@@ -26,7 +26,7 @@ interface IconProps {
 /** Decorative: the control or row around an icon carries the label. */
 export function Icon({ name, color, size = 20 }: IconProps): ReactNode {
   return (
-    <View aria-hidden>
+    <View aria-hidden style={[styles.icon, { width: size, height: size }]}>
       {name === 'capsule' || name === 'capsule-outline' ? (
         <Svg width={size} height={size} viewBox="0 0 24 24">
           <Path d={CAPSULE_PATH} fill="none" stroke={color} strokeWidth={1.6} />
@@ -39,8 +39,12 @@ export function Icon({ name, color, size = 20 }: IconProps): ReactNode {
           />
         </Svg>
       ) : (
-        <Ionicons name={name} color={color} size={size} />
+        <Ionicons name={name} color={color} size={size} style={{ lineHeight: size }} />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -14,13 +14,16 @@ import { scaleTextVariant } from '../theme/typography';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
-  errorMessage: string | null;
+  errorMessage?: string | null;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function TextField({
   label,
-  errorMessage,
+  errorMessage = null,
+  isInvalid = errorMessage !== null,
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -48,7 +51,7 @@ export function TextField({
             fontSize,
             color: palette.foreground,
             backgroundColor: palette.surface,
-            borderColor: errorMessage ? palette.danger.text : idleBorderColor,
+            borderColor: isInvalid ? palette.danger.text : idleBorderColor,
           },
         ]}
       />

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { Wave } from './Wave';
 import { useAnimatedValue } from '../../hooks/useAnimatedValue';
 import { useAppTheme } from '../../providers/AppThemeProvider';
 import type { LiquidHue } from '../../theme/palette';
@@ -19,7 +20,6 @@ import {
   VESSEL_HEIGHT,
   VESSEL_WIDTH,
 } from '../../theme/vesselGeometry';
-import { Wave } from './Wave';
 
 const LEVEL_SPRING = { duration: 700, dampingRatio: 0.62 };
 const WAVE_HEIGHT = 12;
