@@ -1,0 +1,1 @@
+export { BodyStepScreen as default } from '@/features/onboarding/screens/BodyStepScreen';

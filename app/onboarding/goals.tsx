@@ -1,0 +1,1 @@
+export { GoalsStepScreen as default } from '@/features/onboarding/screens/GoalsStepScreen';

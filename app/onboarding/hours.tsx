@@ -1,0 +1,1 @@
+export { HoursStepScreen as default } from '@/features/onboarding/screens/HoursStepScreen';
