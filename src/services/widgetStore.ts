@@ -1,5 +1,29 @@
+import type { WidgetSummary } from '@/domain/widgetSummary';
+import type { WidgetTap } from '@/domain/widgetTaps';
+import type { LocaleSettings } from '@/i18n/formatters';
+import type { AppState } from '@/store/appStore';
+
+/** Everything that the app hands to the widgets. */
+export interface WidgetContent extends Pick<AppState, 'formatters' | 'hasSaveFailed'> {
+  summary: WidgetSummary;
+  locale: LocaleSettings;
+  /** The taps with these ids are already reflected in `summary`. */
+  importedLogIds: string[];
+}
+
 /** The data that the home screen widgets share with the app. */
 export interface WidgetStore {
-  /** Removes the summary and every log that has not been imported. */
+  /** False where a write from the background could erase a concurrent tap. */
+  isWritableInBackground: boolean;
+  /** Returns the taps that were made while the app was not running. */
+  readTaps(): Promise<WidgetTap[]>;
+  /** Replaces the content and the taps, and redraws. `content` is null before onboarding. */
+  write(content: WidgetContent | null, taps: WidgetTap[]): Promise<void>;
+  /** Removes the content and every tap. */
   clear(): Promise<void>;
+  /**
+   * Opens the launcher's prompt to add the widget, and resolves to false when the launcher has
+   * none. Null on a platform without such prompts.
+   */
+  requestPin: (() => Promise<boolean>) | null;
 }

@@ -1,1 +1,44 @@
-export const widgets = {} as const;
+export const widgets = {
+  /** The iOS layout fills these in itself, so they cannot use plurals or nesting. */
+  face: {
+    setUp: 'Open Brimful to set up',
+    unavailable: 'Open Brimful to refresh',
+    notSaved: 'Not saved yet',
+    goal: 'of {{goal}}',
+    percent: '{{percent}}%',
+    pair: '{{first}} · {{second}}',
+    lastDrink: 'Last drink {{time}}',
+    noDrinks: 'No drinks yet today',
+    add: '+{{amount}}',
+    addLabel: 'Add {{amount}} of water',
+    undoLabel: 'Undo {{amount}} of water',
+    progressLabel: 'Water today: {{total}} of {{goal}}, {{percent}}%',
+    goalMetLabel: 'Water today: {{total}} of {{goal}}, goal reached',
+  },
+  page: {
+    title: 'Widgets',
+    heading: 'Log a drink in one tap',
+    introduction: 'Widgets add water from your home screen, without opening Brimful.',
+    small: 'Small',
+    medium: 'Medium, with undo',
+    previewLabel: '{{size}} widget. {{progress}}',
+    amounts: 'Button amounts',
+    amountPair: '{{first}} and {{second}}',
+    howToAdd: 'How to add one',
+    stepLabel: 'Step {{number}}. {{text}}',
+    iosSteps: [
+      'Touch and hold an empty spot on your Home Screen.',
+      'Tap Edit, then Add Widget. On older iPhones, tap +.',
+      'Find Brimful, pick a size and tap Add Widget.',
+    ],
+    iosNote: 'The buttons need iOS 17 or later. Before that, a tap opens Brimful.',
+    androidSteps: [
+      'Touch and hold an empty spot on your home screen.',
+      'Tap Widgets and find Brimful.',
+      'Drag the widget into place.',
+    ],
+    androidNote: 'Touch and hold the widget, then drag its edge to switch between the two sizes.',
+    pin: 'Add to home screen',
+    pinUnsupported: 'Your home screen can’t add it from here. Follow the steps above instead.',
+  },
+} as const;
