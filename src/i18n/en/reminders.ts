@@ -50,7 +50,7 @@ export const reminders = {
   },
   related: {
     title: 'More',
-    supplements: 'Supplement reminders',
+    supplements: 'Dose reminders',
     supplementsHint: 'Set on each supplement',
     wakingHours: 'Wake and sleep time',
     wakingHoursHint: 'For smart and interval reminders',

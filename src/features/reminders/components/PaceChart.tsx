@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
 
 import { AppText } from '@/shared/components/AppText';
@@ -14,6 +14,8 @@ const MAX_LABEL_WIDTH = 128;
 const LABEL_HEIGHT = 20;
 /** The distance from the centre of the nudge marker to its label. */
 const LABEL_OFFSET = 10;
+/** Left of this share of the width, the pace line is lower than a label on the baseline. */
+const MIN_LABEL_X = 0.24;
 const BASELINE = [
   { x: 0, y: 0 },
   { x: 1, y: 0 },
@@ -40,11 +42,11 @@ export function PaceChart({ model, hue, nudgeLabel, summary }: PaceChartProps): 
     points.map((point) => `${toX(point)},${toY(point)}`).join(' ');
 
   /** The space below and to the right of the marker is free, except at the chart's edges. */
-  function getLabelPosition(point: ChartPoint): ViewStyle {
+  function getLabelPosition(point: ChartPoint): TextStyle {
     const [x, y] = [toX(point), toY(point)];
     const maxTop = HEIGHT - INSET - LABEL_HEIGHT;
     const fitsBelow = y + LABEL_OFFSET <= maxTop;
-    const left = fitsBelow ? x - LABEL_OFFSET : x + LABEL_OFFSET;
+    const left = fitsBelow ? x : Math.max(x + LABEL_OFFSET, width * MIN_LABEL_X);
     if (left + MAX_LABEL_WIDTH <= width) return { left, top: Math.min(y + LABEL_OFFSET, maxTop) };
     return { right: 0, top: fitsBelow ? y + LABEL_OFFSET : y - LABEL_OFFSET - LABEL_HEIGHT };
   }
