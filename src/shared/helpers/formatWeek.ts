@@ -18,11 +18,12 @@ export function formatWeek(
 ): string {
   const hasYear = !isSameYear(lastDay, today);
 
-  if (!hasYear && toMonthKey(firstDay) === toMonthKey(lastDay)) {
+  if (toMonthKey(firstDay) === toMonthKey(lastDay)) {
     const firstNumber = formatNumber(getDayStart(firstDay).getDate());
     const lastNumber = formatNumber(getDayStart(lastDay).getDate());
+    const end = formatDay(lastDay, hasYear ? 'shortDayMonthYear' : 'dayMonth');
     // The locale decides which side of the day number the month is on.
-    const monthParts = formatDay(lastDay, 'dayMonth').split(lastNumber);
+    const monthParts = end.split(new RegExp(`\\b${lastNumber}\\b`));
     if (monthParts.length === 2) return monthParts.join(`${firstNumber}–${lastNumber}`);
   }
 

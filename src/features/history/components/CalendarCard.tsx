@@ -85,6 +85,7 @@ export function CalendarCard({ unit, selectedDay, onSelect }: CalendarCardProps)
           role="heading"
           aria-live="polite"
           variant="bodyStrong"
+          maxScale={1.3}
           isCentered
           style={styles.title}
         >

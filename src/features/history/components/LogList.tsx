@@ -32,6 +32,7 @@ export function LogList({ items, header, footer, onEndReached }: LogListProps): 
   return (
     <FlashList
       ref={listRef}
+      testID="history-list"
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

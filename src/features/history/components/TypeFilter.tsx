@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { LogType } from '@/domain/model';
 import { Chip } from '@/shared/components/Chip';
@@ -18,7 +18,13 @@ interface TypeFilterProps {
 export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.chips}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
       {LOG_TYPES.map((type) => (
         <Chip
           key={type}
@@ -29,10 +35,12 @@ export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
           onPress={() => onChange(type === value ? null : type)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  // Chips that overflow a narrow screen scroll to its edges.
+  scroller: { marginHorizontal: -SPACE.gutter },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
 });
