@@ -36,7 +36,7 @@ module.exports = {
     createProject('unit', 'ios', [
       '<rootDir>/src/**/*.test.ts?(x)',
       '<rootDir>/test/{native,simulation}/**/*.test.ts',
-      '!<rootDir>/src/native/**',
+      '!**/src/native/**',
     ]),
     createProject('ios', 'ios', listPlatformTests('ios')),
     createProject('android', 'android', listPlatformTests('android')),

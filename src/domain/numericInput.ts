@@ -14,8 +14,8 @@ const UNGROUPED_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 /** Groups of three, or of two before the last as in `1,00,000`, then an optional fraction. */
 const GROUPED_PATTERN =
   /^([1-9]\d{0,2}([., '])(?:(?:\d{3}\2)*|(?:\d\d\2)*)\d{3})(?:(?!\2)[.,](\d*))?$/;
-/** Code points of zero in the Arabic-Indic, Persian, Devanagari and Bengali digit blocks. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+/** Code points of zero in the Arabic-Indic, Persian, Devanagari, Bengali and full-width digit blocks. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 
 function convertToAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
@@ -24,10 +24,12 @@ function convertToAsciiDigit(character: string): string {
 }
 
 function normalizeInput(text: string): string {
-  return Array.from(text.normalize('NFKC'), convertToAsciiDigit)
+  return Array.from(text, convertToAsciiDigit)
     .join('')
     .replace(/[’٬]/g, "'")
-    .replace(/٫/g, '.')
+    .replace(/[٫．]/g, '.')
+    .replace(/，/g, ',')
+    .replace(/\s/g, ' ')
     .trim();
 }
 

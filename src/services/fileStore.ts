@@ -5,7 +5,7 @@ export interface FileStore {
   readFile(name: string): string;
   /** Not atomic: a crash can leave a truncated file. */
   writeFile(name: string, content: string): void;
-  /** Atomic. `targetName` must not exist. */
+  /** `targetName` must not exist. */
   renameFile(sourceName: string, targetName: string): void;
   /** Does nothing when the file does not exist. */
   deleteFile(name: string): void;

@@ -1,5 +1,5 @@
 export const onboarding = {
-  tagline: 'Water, protein and supplements, logged in a tap. Reminders only when you need them.',
+  tagline: 'Water, protein and supplements in a tap.\nReminders only when you need them.',
   privacy: 'No account. Everything stays on your phone.',
   getStarted: 'Get started',
   skip: 'Skip',
@@ -9,7 +9,7 @@ export const onboarding = {
   body: { title: 'About you', subtitle: 'Your weight and activity set your daily goals.' },
   hours: {
     title: 'Your day',
-    subtitle: 'Brimful spreads your water over the hours you’re awake.',
+    subtitle: 'Your water is paced over your waking hours.',
     duration: '{{hours}} h',
     durationWithMinutes: '{{hours}} h {{minutes}} min',
     awake: 'awake',

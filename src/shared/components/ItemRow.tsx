@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 3 },
   trailingValue: { maxWidth: '45%', textAlign: 'right' },
 });
