@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { getMonthFileName } from '@/store/storage/format';
 import { deleteSupplement, updateSupplement } from '@/store/supplementActions';
 
-import { listHeadingLabels, listRowLabels } from '../support/historyQueries';
+import { listHeadingLabels, listRowLabels, scrollHistoryTo } from '../support/historyQueries';
 import { recordUsage } from '../support/recordUsage';
-import { advanceTimers, press, renderApp } from '../support/renderApp';
+import { press, renderApp } from '../support/renderApp';
 import { setTimeZone } from '../support/timeZone';
 
 function renderHistory(options) {
@@ -28,16 +28,6 @@ function recordLongGap() {
   usage.logWater('2027-01-13T09:00', 2000);
   usage.logWater('2027-01-14T09:00', 250);
   return usage.closeUntil('2027-01-14T15:00');
-}
-
-async function scrollTo(offset: number) {
-  const nativeEvent = {
-    contentOffset: { x: 0, y: offset },
-    contentSize: { width: 390, height: offset + 600 },
-    layoutMeasurement: { width: 390, height: 600 },
-  };
-  fireEvent.scroll(screen.getByTestId('history-list'), { nativeEvent });
-  await advanceTimers();
 }
 
 describe('rows', () => {
@@ -144,13 +134,13 @@ describe('older months', () => {
   test('reads the previous month only when scrolling nears it', async () => {
     const { store } = await renderHistory({ scenario: 'one-year', now: '2027-01-04T14:10' });
     expect(store.getState().months).not.toHaveProperty('2026-12');
-    await scrollTo(3500);
+    await scrollHistoryTo(3500);
     expect(store.getState().months).toHaveProperty('2026-12');
   });
 
   test('mounts only the rows near the screen', async () => {
     await renderHistory({ scenario: 'one-year' });
-    for (let offset = 3000; offset <= 30_000; offset += 3000) await scrollTo(offset);
+    for (let offset = 3000; offset <= 30_000; offset += 3000) await scrollHistoryTo(offset);
     expect(listRowLabels().length).toBeLessThan(60);
     expect(listHeadingLabels().at(-1)).toMatch(/Dec 2026/);
   });

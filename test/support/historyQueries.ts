@@ -1,4 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTimers } from './renderApp';
 
 /** FlashList recycles views, so the order on screen is that of their offsets, not of the tree. */
 function getListOffset(element) {
@@ -22,4 +24,14 @@ export function listRowLabels() {
 /** Lists the labels of History's mounted day headings, top first. */
 export function listHeadingLabels() {
   return listLabels('heading', / of water/);
+}
+
+export async function scrollHistoryTo(offset: number) {
+  const nativeEvent = {
+    contentOffset: { x: 0, y: offset },
+    contentSize: { width: 390, height: offset + 600 },
+    layoutMeasurement: { width: 390, height: 600 },
+  };
+  fireEvent.scroll(screen.getByTestId('history-list'), { nativeEvent });
+  await advanceTimers();
 }
