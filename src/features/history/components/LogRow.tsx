@@ -62,7 +62,8 @@ export function LogRow({ log, isFirst, isLast }: LogRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   slice: { padding: 0 },
-  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  // The padding replaces the border: FlashList ignores a one-pixel difference in row height.
+  openTop: { paddingTop: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   // The bottom border stays, as the divider.
   openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });
