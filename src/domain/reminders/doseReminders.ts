@@ -1,7 +1,7 @@
 import type { DoseReminder } from './reminder';
-import { listIntervalMinutes, resolveFireTime } from './reminderTimes';
+import { type FireTimeResolver, listIntervalMinutes } from './reminderTimes';
 import type { DaySummary } from '../daySummary';
-import type { DayKey, Supplement } from '../model';
+import type { Supplement } from '../model';
 import { filterActiveSupplements } from '../supplements';
 import { toMinuteOfDay } from '../timeOfDay';
 
@@ -31,11 +31,14 @@ export function createDoseSchedule(
   return schedule;
 }
 
-/** Returns one reminder for each instant of `day` at which a supplement is due. */
-export function planDoseReminders(schedule: DoseSchedule, day: DayKey): DoseReminder[] {
+/** Returns one reminder for each instant of a day at which a supplement is due. */
+export function planDoseReminders(
+  schedule: DoseSchedule,
+  resolveFireTime: FireTimeResolver,
+): DoseReminder[] {
   const reminders = new Map<number, DoseReminder>();
   for (const [minute, group] of schedule) {
-    const fireAtMs = resolveFireTime(day, minute);
+    const fireAtMs = resolveFireTime(minute);
     // A time that daylight saving skips can resolve to the same instant as a later one.
     const otherGroup = reminders.get(fireAtMs)?.supplements;
     const supplements = otherGroup ? [...new Set([...otherGroup, ...group])] : group;

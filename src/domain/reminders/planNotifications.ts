@@ -1,11 +1,10 @@
 import { createDoseSchedule, planDoseReminders } from './doseReminders';
 import { compareByFireTime, type Reminder, type ReminderState } from './reminder';
-import { listDistinctFireTimes, listSettingMinutes } from './reminderTimes';
+import { createFireTimeResolver, type FireTimeResolver, listSettingMinutes } from './reminderTimes';
 import { findLastSmartNudgeAt, planSmartReminders } from './smartReminders';
 import { shiftDay, toDayKey } from '../days';
 import { summarizeDay } from '../daySummary';
 import { findDayState } from '../history';
-import type { DayKey } from '../model';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../timeOfDay';
 
 /** iOS keeps 64 pending notifications. The last slot is for the renewal reminder. */
@@ -14,13 +13,16 @@ const MAX_REMINDER_COUNT = 63;
 const MAX_DAY_COUNT = MAX_REMINDER_COUNT + 3;
 const PRIORITY_PERIOD_MS = MINUTES_PER_DAY * MS_PER_MINUTE;
 
-function planSettingReminders(state: ReminderState, day: DayKey): Reminder[] {
-  return Object.values(state.reminderSettings).flatMap((setting) =>
-    listDistinctFireTimes(day, listSettingMinutes(setting, state.profile)).map((fireAtMs) => ({
-      target: setting.target,
-      fireAtMs,
-    })),
-  );
+function planSettingReminders(
+  { reminderSettings: { water, protein }, profile }: ReminderState,
+  resolveFireTime: FireTimeResolver,
+): Reminder[] {
+  const settings = profile.proteinGoalG > 0 ? [water, protein] : [water];
+  return settings.flatMap((setting) => {
+    // A time that daylight saving skips can resolve to the same instant as a later one.
+    const fireTimes = new Set(listSettingMinutes(setting, profile).map(resolveFireTime));
+    return [...fireTimes].map((fireAtMs) => ({ target: setting.target, fireAtMs }));
+  });
 }
 
 /** Lists future reminders by whole days, until they cover the next 24 h and overflow the cap. */
@@ -40,22 +42,20 @@ function listCandidates(state: ReminderState, nowMs: number): Reminder[] {
     if (day > lastPriorityDay && candidates.length > MAX_REMINDER_COUNT) break;
     if (findDayState(months, day)?.muted) continue;
 
+    const resolveFireTime = createFireTimeResolver(day);
     const loggedMl = day === today ? waterMl : 0;
     const smartReminders =
       reminderSettings.water.mode === 'smart'
-        ? planSmartReminders(profile, { day, loggedMl, nowMs, lastNudgeMs })
+        ? planSmartReminders(profile, { resolveFireTime, loggedMl, nowMs, lastNudgeMs })
         : [];
     lastNudgeMs = smartReminders.at(-1)?.fireAtMs ?? lastNudgeMs;
 
     const reminders = [
-      ...planDoseReminders(day === today ? todayDoseSchedule : fullDoseSchedule, day),
+      ...planDoseReminders(day === today ? todayDoseSchedule : fullDoseSchedule, resolveFireTime),
       ...smartReminders,
-      ...planSettingReminders(state, day),
-    ].filter(
-      ({ target, fireAtMs }) =>
-        fireAtMs > nowMs && (target !== 'protein' || profile.proteinGoalG > 0),
-    );
-    candidates.push(...reminders);
+      ...planSettingReminders(state, resolveFireTime),
+    ];
+    candidates.push(...reminders.filter(({ fireAtMs }) => fireAtMs > nowMs));
   }
   return candidates.sort(compareByFireTime);
 }

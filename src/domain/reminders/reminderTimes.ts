@@ -1,9 +1,16 @@
+import { getDayStart, shiftDay } from '../days';
 import type { DayKey, ReminderSetting, TimeOfDay } from '../model';
 import type { WakingHours } from '../pace';
-import { combineDayAndTime, fromMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from '../timeOfDay';
+import {
+  combineDayAndTime,
+  fromMinuteOfDay,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  toMinuteOfDay,
+} from '../timeOfDay';
 
 /** Returns the length of a window. An `end` before `start` is on the next day. */
-export function countWindowMinutes(start: TimeOfDay, end: TimeOfDay): number {
+function countWindowMinutes(start: TimeOfDay, end: TimeOfDay): number {
   return (toMinuteOfDay(end) - toMinuteOfDay(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
@@ -29,11 +36,14 @@ export function listSettingMinutes(setting: ReminderSetting, hours: WakingHours)
   return listIntervalMinutes(hours.wakeTime, hours.sleepTime, setting.intervalMin);
 }
 
-export function resolveFireTime(day: DayKey, minuteOfDay: number): number {
-  return combineDayAndTime(day, fromMinuteOfDay(minuteOfDay)).getTime();
-}
+/** Converts a minute of one day to epoch milliseconds. */
+export type FireTimeResolver = (minuteOfDay: number) => number;
 
-/** A time that daylight saving skips can resolve to the same instant as a later one. */
-export function listDistinctFireTimes(day: DayKey, minutes: readonly number[]): number[] {
-  return [...new Set(minutes.map((minute) => resolveFireTime(day, minute)))];
+export function createFireTimeResolver(day: DayKey): FireTimeResolver {
+  const startMs = getDayStart(day).getTime();
+  const lengthMs = getDayStart(shiftDay(day, 1)).getTime() - startMs;
+  // A plan can resolve thousands of times, so only a day with an offset change uses `Date`.
+  return lengthMs === MINUTES_PER_DAY * MS_PER_MINUTE
+    ? (minuteOfDay) => startMs + minuteOfDay * MS_PER_MINUTE
+    : (minuteOfDay) => combineDayAndTime(day, fromMinuteOfDay(minuteOfDay)).getTime();
 }

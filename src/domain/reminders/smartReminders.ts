@@ -1,8 +1,8 @@
 import type { ReminderState, SmartReminder } from './reminder';
-import { listIntervalMinutes, resolveFireTime } from './reminderTimes';
+import { type FireTimeResolver, listIntervalMinutes } from './reminderTimes';
 import { shiftDay, toDayKey } from '../days';
 import { findDayState } from '../history';
-import type { DayKey, Instant, Profile } from '../model';
+import type { Instant, Profile } from '../model';
 import { calculateExpectedMl, PACE_DEFICIT_THRESHOLD_ML, type WakingHours } from '../pace';
 import {
   fromMinuteOfDay,
@@ -17,7 +17,7 @@ const QUIET_MINUTES_BEFORE_SLEEP = 30;
 const MIN_SPACING_MS = 60 * MS_PER_MINUTE;
 
 interface SmartDay {
-  day: DayKey;
+  resolveFireTime: FireTimeResolver;
   loggedMl: number;
   /** Checks at or before this time are not planned. */
   nowMs: number;
@@ -37,7 +37,7 @@ function listCheckMinutes({ wakeTime, sleepTime }: WakingHours): number[] {
 
 /** Plans the smart reminders of one day, assuming that nothing more is logged. */
 export function planSmartReminders(profile: Profile, smartDay: SmartDay): SmartReminder[] {
-  const { day, loggedMl, nowMs } = smartDay;
+  const { resolveFireTime, loggedMl, nowMs } = smartDay;
   let { lastNudgeMs } = smartDay;
   const reminders: SmartReminder[] = [];
 
@@ -46,7 +46,7 @@ export function planSmartReminders(profile: Profile, smartDay: SmartDay): SmartR
     const deficitMl = calculateExpectedMl(profile, profile.waterGoalMl, time) - loggedMl;
     if (deficitMl < PACE_DEFICIT_THRESHOLD_ML) continue;
 
-    const fireAtMs = resolveFireTime(day, minute);
+    const fireAtMs = resolveFireTime(minute);
     const isSkippedByDaylightSaving = toTimeOfDay(fireAtMs) !== time;
     const isTooSoon = fireAtMs <= nowMs || fireAtMs - lastNudgeMs < MIN_SPACING_MS;
     if (isSkippedByDaylightSaving || isTooSoon) continue;

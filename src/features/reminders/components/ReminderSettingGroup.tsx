@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { ReminderSetting, TimeOfDay } from '@/domain/model';
 import { validateFixedTimes } from '@/domain/validation';
 import { FixedTimesField } from '@/shared/components/FixedTimesField';
+import { Footnote } from '@/shared/components/Footnote';
 import { Group } from '@/shared/components/Group';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { useStoreState } from '@/shared/hooks/useStoreState';
 import { useRuntime } from '@/shared/providers/RuntimeProvider';
 import { updateReminderSetting } from '@/store/reminderActions';
 
-import { SettingNote } from './SettingNote';
 import { WaterIntervalField } from './WaterIntervalField';
 
 const MODES = {
@@ -73,7 +73,7 @@ export function ReminderSettingGroup({
             defaultTime={DEFAULT_FIXED_TIME}
             onChange={changeFixedTimes}
           />
-          <SettingNote text={t(`reminders.note.${invalidTimes ? 'fixedNotSaved' : 'fixed'}`)} />
+          <Footnote text={t(`reminders.note.${invalidTimes ? 'fixedNotSaved' : 'fixed'}`)} />
         </>
       )}
     </Group>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { INTERVAL_MIN_LIMITS } from '@/domain/limits';
 import { AmountField } from '@/shared/components/AmountField';
+import { Footnote } from '@/shared/components/Footnote';
 import { useFormatters } from '@/shared/hooks/useFormatters';
 import { useNumericField } from '@/shared/hooks/useNumericField';
 import { useStoreState } from '@/shared/hooks/useStoreState';
 import { useRuntime } from '@/shared/providers/RuntimeProvider';
 import { updateReminderSetting } from '@/store/reminderActions';
 
-import { SettingNote } from './SettingNote';
 
 const STEP_MIN = 15;
 /** A value that is replaced sooner than this was only part of what the user was typing. */
@@ -53,7 +53,7 @@ export function WaterIntervalField({ initialIntervalMin }: WaterIntervalFieldPro
         stepSize={STEP_MIN}
         hue="water"
       />
-      <SettingNote
+      <Footnote
         text={t(
           `reminders.note.${field.errorMessage ? 'intervalNotSaved' : 'interval'}`,
           noteValues,

@@ -6,8 +6,9 @@ import { useRuntime } from '@/shared/providers/RuntimeProvider';
 import { logNotificationAction } from '@/store/reminderActions';
 
 function openMatchingScreen({ target }: ScheduledNotification): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(target === 'dose' ? '/supplements' : '/');
+  const tab = target === 'dose' ? '/supplements' : '/';
+  if (router.canDismiss()) router.dismissTo(tab);
+  else router.navigate(tab);
   if (target === 'protein') router.push('/log/protein');
 }
 
