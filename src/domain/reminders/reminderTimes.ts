@@ -36,6 +36,10 @@ export function listSettingMinutes(setting: ReminderSetting, hours: WakingHours)
   return listIntervalMinutes(hours.wakeTime, hours.sleepTime, setting.intervalMin);
 }
 
+export function resolveFireTime(day: DayKey, minuteOfDay: number): number {
+  return combineDayAndTime(day, fromMinuteOfDay(minuteOfDay)).getTime();
+}
+
 /** Converts a minute of one day to epoch milliseconds. */
 export type FireTimeResolver = (minuteOfDay: number) => number;
 
@@ -45,5 +49,5 @@ export function createFireTimeResolver(day: DayKey): FireTimeResolver {
   // A plan can resolve thousands of times, so only a day with an offset change uses `Date`.
   return lengthMs === MINUTES_PER_DAY * MS_PER_MINUTE
     ? (minuteOfDay) => startMs + minuteOfDay * MS_PER_MINUTE
-    : (minuteOfDay) => combineDayAndTime(day, fromMinuteOfDay(minuteOfDay)).getTime();
+    : (minuteOfDay) => resolveFireTime(day, minuteOfDay);
 }
