@@ -1,0 +1,12 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * expo-notifications and expo-widgets both add the push entitlement, which local notifications do
+ * not need. Mods run in reverse order, so app.json lists this before them.
+ */
+module.exports = function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+};
