@@ -18,14 +18,13 @@ export const widgets = {
   page: {
     title: 'Widgets',
     heading: 'Log a drink in one tap',
-    introduction: 'Widgets add water from your home screen, without opening Brimful.',
+    introduction: 'Right from your home screen, without opening Brimful.',
     small: 'Small',
-    medium: 'Medium, with undo',
+    medium: 'Medium',
     previewLabel: '{{size}} widget. {{progress}}',
     amounts: 'Button amounts',
     amountPair: '{{first}} and {{second}}',
     howToAdd: 'How to add one',
-    stepLabel: 'Step {{number}}. {{text}}',
     iosSteps: [
       'Touch and hold an empty spot on your Home Screen.',
       'Tap Edit, then Add Widget. On older iPhones, tap +.',

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { FlexWidget, TextWidget } from 'react-native-android-widget';
 
 import { clamp } from '@/domain/arithmetic';
+import type { WidgetFace } from '@/shared/helpers/describeWidget';
 import { MIN_TOUCH_SIZE, SPACE } from '@/shared/theme/metrics';
 import { FONT_FAMILY } from '@/shared/theme/typography';
-import type { WidgetFace } from '@/shared/widgets/widgetFace';
 
 import {
   AddButtons,
@@ -33,6 +33,9 @@ interface ProgressLayoutProps extends LayoutProps {
   warning: string | null;
 }
 
+/** Below this height, in dp, the text has room for two lines instead of three. */
+const THREE_LINE_HEIGHT = 62;
+
 function getButtonHeight(height: number): number {
   return clamp(Math.round(height * 0.32), MIN_TOUCH_SIZE, 56);
 }
@@ -43,7 +46,8 @@ export function SmallLayout(props: ProgressLayoutProps): ReactElement {
   const rowHeight = height - buttonHeight - SPACE.sm;
   const vesselHeight = Math.min(rowHeight, (width * 0.38) / VESSEL_ASPECT_RATIO);
   const maxWidth = width - vesselHeight * VESSEL_ASPECT_RATIO - SPACE.sm;
-  const scale = Math.min(rowHeight / 72, 1.15);
+  const hasGoalLine = rowHeight >= THREE_LINE_HEIGHT;
+  const scale = Math.min(rowHeight / (hasGoalLine ? 72 : 52), 1.15);
   const hue = face.isGoalMet ? palette.success : palette.water;
 
   return (
@@ -60,12 +64,14 @@ export function SmallLayout(props: ProgressLayoutProps): ReactElement {
             fontSize={26 * scale}
             maxWidth={maxWidth}
           />
-          <Line
-            text={face.goal}
-            color={palette.secondary}
-            fontSize={12 * scale}
-            maxWidth={maxWidth}
-          />
+          {hasGoalLine && (
+            <Line
+              text={face.goal}
+              color={palette.secondary}
+              fontSize={12 * scale}
+              maxWidth={maxWidth}
+            />
+          )}
           <Line
             text={warning ?? t('widgets.face.pair', { first: face.percent, second: weekday })}
             weight="bold"
@@ -93,7 +99,8 @@ export function MediumLayout(props: ProgressLayoutProps): ReactElement {
   const columnWidth = width - vesselHeight * VESSEL_ASPECT_RATIO - SPACE.gutter;
   const maxWidth = columnWidth - (face.undo ? MIN_TOUCH_SIZE : 0);
   const rowHeight = vesselHeight - buttonHeight;
-  const scale = Math.min(rowHeight / 86, 1.15);
+  const hasGoalLine = rowHeight >= THREE_LINE_HEIGHT;
+  const scale = Math.min(rowHeight / (hasGoalLine ? 88 : 62), 1.15);
 
   return (
     <FlexWidget style={{ flexDirection: 'row', flexGap: SPACE.gutter }}>
@@ -105,15 +112,17 @@ export function MediumLayout(props: ProgressLayoutProps): ReactElement {
               text={face.total}
               weight="black"
               color={palette.foreground}
-              fontSize={32 * scale}
+              fontSize={31 * scale}
               maxWidth={maxWidth}
             />
-            <Line
-              text={t('widgets.face.pair', { first: face.goal, second: face.percent })}
-              color={palette.secondary}
-              fontSize={13 * scale}
-              maxWidth={maxWidth}
-            />
+            {hasGoalLine && (
+              <Line
+                text={t('widgets.face.pair', { first: face.goal, second: face.percent })}
+                color={palette.secondary}
+                fontSize={13 * scale}
+                maxWidth={maxWidth}
+              />
+            )}
             <Line
               text={warning ?? t('widgets.face.pair', { first: weekday, second: face.lastDrink })}
               color={warning ? palette.danger.text : palette.secondary}

@@ -3,12 +3,13 @@
 import type { ReactElement } from 'react';
 import { type ColorProp, FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
+import type { WidgetButtonFace, WidgetFace } from '@/shared/helpers/describeWidget';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '@/shared/theme/metrics';
 import type { ColorScheme, PALETTES } from '@/shared/theme/palette';
 import { FONT_FAMILY } from '@/shared/theme/typography';
 import { VESSEL_HEIGHT, VESSEL_WIDTH } from '@/shared/theme/vesselGeometry';
-import { createVesselSvg } from '@/shared/widgets/vesselSvg';
-import type { WidgetButtonFace, WidgetFace } from '@/shared/widgets/widgetFace';
+
+import { createVesselSvg } from './vesselSvg';
 
 // The library calls these components as plain functions, so they cannot use hooks.
 
@@ -126,7 +127,7 @@ export function UndoButton({ undo, palette }: UndoButtonProps): ReactElement {
         backgroundColor: palette.inset,
       }}
     >
-      <SvgWidget svg={svg} style={{ width: 20, height: 20 }} />
+      <SvgWidget svg={svg} style={{ width: 22, height: 22 }} />
     </FlexWidget>
   );
 }

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetInfo } from 'react-native-android-widget';
 
 import type { WidgetContent } from '@/services/widgetStore';
+import { describeWidget } from '@/shared/helpers/describeWidget';
 import { RADIUS, SPACE } from '@/shared/theme/metrics';
 import { type ColorScheme, PALETTES } from '@/shared/theme/palette';
-import { describeWidget } from '@/shared/widgets/widgetFace';
 
 import { MediumLayout, MessageLayout, SmallLayout } from './androidWidgetLayouts';
 import type { WidgetPalette } from './androidWidgetParts';
@@ -18,8 +18,9 @@ export type AndroidWidgetState = WidgetContent | 'setUp' | 'unavailable';
 export type AndroidWidgetSize = Pick<WidgetInfo, 'width' | 'height'>;
 
 const MEDIUM_MIN_WIDTH = 260;
-/** The `minWidth` and `minHeight` of app.json. A launcher can report 0 before the first layout. */
-const MIN_SIZE = 120;
+const COMPACT_MAX_HEIGHT = 130;
+/** The `minHeight` of app.json. A launcher can report a size of 0 before its first layout. */
+const MIN_SIZE = 110;
 
 function renderScheme(
   state: AndroidWidgetState,
@@ -27,7 +28,8 @@ function renderScheme(
   palette: WidgetPalette,
 ): ReactElement {
   const isMedium = size.width >= MEDIUM_MIN_WIDTH;
-  const padding = isMedium && size.height >= 150 ? SPACE.gutter : SPACE.gap;
+  const padding =
+    size.height < COMPACT_MAX_HEIGHT ? SPACE.sm : SPACE.gap + (isMedium ? SPACE.xxs : 0);
   const layoutProps = {
     palette,
     width: Math.max(size.width, MIN_SIZE) - 2 * padding,

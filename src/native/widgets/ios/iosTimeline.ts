@@ -20,7 +20,7 @@ const SET_UP_DATE = new Date('2020-01-01');
 /** What the Swift observer does to a reminder. One without a body is removed. */
 export type ReminderUpdate = { id: string } | { id: string; fireAtMs: number; body: string };
 
-export interface IosWidgetData {
+interface IosWidgetData {
   drinks: WaterLog[];
   importedLogIds: string[];
   goalMl: number;

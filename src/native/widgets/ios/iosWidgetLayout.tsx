@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 
 import type { WidgetTap } from '@/domain/widgetTaps';
 
-import type { IosWidgetData, IosWidgetProps, ReminderUpdate } from './iosTimeline';
+import type { IosWidgetProps, ReminderUpdate } from './iosTimeline';
+import type { IosWidgetTheme } from './iosWidgetThemes';
 
 // Babel replaces the function below with its source text, which the widget extension evaluates
 // without the app. So it is one function, and it cannot use an import, a module constant, a
@@ -34,12 +35,25 @@ export function renderIosWidget(
   const isTinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
   const expand = frame({ maxWidth: Infinity, maxHeight: Infinity });
 
-  function renderCard(surface: string, content: ReactElement): ReactElement {
+  // The props are empty for the placeholder and when the store is unreadable.
+  const gray = { accent: '#8E8E93', glass: '#8E8E931A', outline: '#8E8E938C' };
+  const plainTheme = {
+    surface: isDark ? 'black' : 'white',
+    foreground: 'primary',
+    inProgress: gray,
+  };
+  const theme =
+    themes?.[isTinted ? 'tinted' : isDark ? 'dark' : 'light'] ?? (plainTheme as IosWidgetTheme);
+
+  function renderCard(content: ReactElement): ReactElement {
     // iOS 16 has neither container backgrounds nor content margins.
-    const legacyBackground = environment.widgetContentMargins ? [] : [background(surface)];
-    const modifiers = [padding({ horizontal: isMedium ? 16 : 12, vertical: 12 }), expand].concat(
+    const legacyBackground = environment.widgetContentMargins ? [] : [background(theme.surface)];
+    const modifiers = [
+      padding({ horizontal: isMedium ? 16 : 12, vertical: isMedium ? 6 : 12 }),
+      expand,
+    ].concat(
       legacyBackground,
-      containerBackground(surface, 'widget'),
+      containerBackground(theme.surface, 'widget'),
       props.url ? [widgetURL(props.url)] : [],
     );
     return <ZStack modifiers={modifiers}>{content}</ZStack>;
@@ -59,18 +73,6 @@ export function renderIosWidget(
     );
   }
 
-  // The props are empty for the placeholder and when the store is unreadable.
-  if (!themes || !strings) {
-    return renderCard(
-      isDark ? 'black' : 'white',
-      <HStack spacing={8}>
-        <Image systemName="drop.fill" size={28} color="blue" modifiers={[accessibilityHidden()]} />
-        {renderText('0', 36, 'heavy', 'primary')}
-      </HStack>,
-    );
-  }
-  const theme = themes[isTinted ? 'tinted' : isDark ? 'dark' : 'light'];
-
   /** There are no paths, so the tumbler is drawn upright and tapered by a perspective tilt. */
   function renderVessel(level: number, height: number): ReactElement {
     const colors = level >= 1 ? theme.goalMet : theme.inProgress;
@@ -84,6 +86,7 @@ export function renderIosWidget(
     const depth = Math.max(Math.round(toDepth(Math.min(level, 1))), 2);
     const waveHeight = Math.round(3 * unit);
     const gradient = {
+      type: 'linearGradient' as const,
       colors: [colors.liquidTop, colors.liquidBottom],
       startPoint: { x: 0, y: 0 },
       endPoint: { x: 0, y: 1 },
@@ -135,12 +138,7 @@ export function renderIosWidget(
           <Ellipse modifiers={paint(colors.backWave, [50, 16], -13, 0)} />
           <Ellipse modifiers={paint(colors.liquidTop, [56, 22], 14, 0.5)} />
         </ZStack>
-        <Rectangle
-          modifiers={[
-            foregroundStyle(Object.assign({ type: 'linearGradient' as const }, gradient)),
-            frame({ height: depth }),
-          ]}
-        />
+        <Rectangle modifiers={[foregroundStyle(gradient), frame({ height: depth })]} />
       </VStack>
     );
 
@@ -151,6 +149,7 @@ export function renderIosWidget(
           modifiers={[
             frame({ width, height }),
             rotation3DEffect({ angle: -12, axis: { x: 1 }, perspective: 0.95 }),
+            offset({ y: 5 * unit }),
           ]}
         >
           <UnevenRoundedRectangle
@@ -180,17 +179,18 @@ export function renderIosWidget(
     );
   }
 
-  if (!data) {
+  if (!data || !strings) {
     return renderCard(
-      theme.surface,
       <HStack spacing={isMedium ? 16 : 10}>
         {renderVessel(0, isMedium ? 120 : 72)}
-        {renderText(strings.setUp, isMedium ? 17 : 15, 'bold', theme.foreground, 3)}
+        {strings
+          ? renderText(strings.setUp, isMedium ? 17 : 15, 'bold', theme.foreground, 3)
+          : renderText('0', 32, 'heavy', theme.foreground)}
       </HStack>,
     );
   }
 
-  const { goalMl, mlPerUnit, languageTag }: IosWidgetData = data;
+  const { goalMl, mlPerUnit, languageTag } = data;
   const fill = (template: string, values: Record<string, string>): string =>
     template.replace(/[{][{](.+?)[}][}]/g, (_, name: string) => values[name] ?? '');
   const toTenths = (amountMl: number): number => Math.round((amountMl / mlPerUnit) * 10);
@@ -292,11 +292,10 @@ export function renderIosWidget(
 
   if (!isMedium) {
     return renderCard(
-      theme.surface,
       <VStack spacing={0}>
         <HStack spacing={9} modifiers={[expand, padding({ bottom: 2 })]}>
           {renderVessel(level, 76)}
-          <VStack alignment="leading" spacing={2} modifiers={labelModifiers}>
+          <VStack alignment="leading" spacing={3} modifiers={labelModifiers}>
             {renderText(values.total, 26, 'heavy', theme.foreground)}
             {renderText(goal, 12, 'semibold', theme.secondary)}
             {renderText(
@@ -315,13 +314,12 @@ export function renderIosWidget(
   const time =
     lastDrink && new Date(lastDrink.loggedAt).toLocaleTimeString(languageTag, data.timeFormat);
   return renderCard(
-    theme.surface,
     <HStack spacing={16}>
-      {renderVessel(level, 132)}
-      <VStack spacing={0} modifiers={[frame({ maxHeight: 132 })]}>
+      {renderVessel(level, 126)}
+      <VStack spacing={0} modifiers={[frame({ maxHeight: 128 })]}>
         <HStack alignment="top" spacing={4}>
           <VStack alignment="leading" spacing={3} modifiers={labelModifiers}>
-            {renderText(values.total, 34, 'heavy', theme.foreground)}
+            {renderText(values.total, 32, 'heavy', theme.foreground)}
             {renderText(
               fill(strings.pair, { first: goal, second: percent }),
               13,
