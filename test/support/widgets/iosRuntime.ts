@@ -9,7 +9,7 @@ const LIBRARY_ROOT = path.join(PROJECT_ROOT, 'node_modules/expo-widgets');
 /** Builds the script that the widget extension runs, once per library version. */
 function readRuntimeScript() {
   const versions = ['expo-widgets', '@expo/ui'].map(
-    (name) => require(`${name}/package.json`).version,
+    (name) => jest.requireActual(`${name}/package.json`).version,
   );
   const bundlePath = path.join(
     PROJECT_ROOT,
