@@ -4,7 +4,7 @@ import { WATER_LOG_ML_LIMITS } from './limits';
 import { instantSchema, type WaterLog } from './model';
 
 /** One press of a widget button. `id`, `amountMl` and `loggedAt` describe the log it concerns. */
-export const widgetTapSchema = z.object({
+const widgetTapSchema = z.object({
   action: z.enum(['add', 'undo']),
   id: z.string().min(1),
   amountMl: z.number().int().min(WATER_LOG_ML_LIMITS.min).max(WATER_LOG_ML_LIMITS.max),

@@ -1,6 +1,6 @@
 export type WidgetSize = 'small' | 'medium';
 
-export interface WidgetView {
+interface WidgetView {
   /** Every text, in reading order. The total is the first. */
   texts: string[];
   /** The screen reader labels of everything but the buttons. */

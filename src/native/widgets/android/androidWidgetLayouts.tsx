@@ -47,7 +47,7 @@ export function SmallLayout(props: ProgressLayoutProps): ReactElement {
   const vesselHeight = Math.min(rowHeight, (width * 0.38) / VESSEL_ASPECT_RATIO);
   const maxWidth = width - vesselHeight * VESSEL_ASPECT_RATIO - SPACE.sm;
   const hasGoalLine = rowHeight >= THREE_LINE_HEIGHT;
-  const scale = Math.min(rowHeight / (hasGoalLine ? 72 : 52), 1.15);
+  const scale = Math.min(rowHeight / (hasGoalLine ? 72 : 54), 1.15);
   const hue = face.isGoalMet ? palette.success : palette.water;
 
   return (

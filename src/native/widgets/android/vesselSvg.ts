@@ -28,7 +28,9 @@ export function createVesselSvg(level: number, palette: Palette): string {
   const check = `<circle cx="86" cy="140" r="31" fill="#FFFFFF" opacity="0.95"/>
     <path d="${CHECK_PATH}" fill="none" stroke="${PALETTES.light.success.text}" stroke-width="7"/>`;
 
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${VESSEL_WIDTH} ${VESSEL_HEIGHT}">
+  // Without a width and a height, AndroidSVG renders a square picture.
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${VESSEL_WIDTH}" height="${VESSEL_HEIGHT}"
+    viewBox="0 0 ${VESSEL_WIDTH} ${VESSEL_HEIGHT}">
     <defs>
       <clipPath id="interior"><path d="${INTERIOR_PATH}"/></clipPath>
       <linearGradient id="liquid" x1="0" y1="0" x2="0" y2="1">
