@@ -4,6 +4,7 @@ import { listSupplementIds } from '@/domain/scheduledNotification';
 import { type AppRuntime, createAppRuntime } from '@/services/appRuntime';
 import { setMutedToday } from '@/store/reminderActions';
 
+import { addFixedSupplement } from './fixtures';
 import { createPicker, performRandomAction } from './randomActions';
 import { listDueReminders, type ReferenceState, toDayNumber } from './referenceModel';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
@@ -57,7 +58,7 @@ export class ReminderSimulation {
 
   async run() {
     const endMs = this.getNowMs() + DURATION_MS;
-    await this.useApp(() => {});
+    await this.useApp((store) => addFixedSupplement(store, 'Omega-3', ['12:15', '20:00', '22:00']));
     while (this.getNowMs() < endMs) {
       if (this.pick([true, false])) this.endProcess();
       await this.pause(

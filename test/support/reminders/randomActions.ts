@@ -57,6 +57,7 @@ function changeLogs(store, pick) {
 function changeSettings(store, pick) {
   const supplements = filterActiveSupplements(store.getState().supplements);
   const schedule = { fixedTimes: pickTimes(pick), intervalMin: pick([15, 45, 120, 480]) };
+  const dosesPerDay = pick([1, schedule.fixedTimes.length]);
   const waterMode = pick(['smart', 'smart', 'smart', 'smart', 'fixed', 'interval', 'off']);
   pick([
     () => updateReminderSetting(store, 'water', { ...schedule, mode: waterMode }),
@@ -64,14 +65,12 @@ function changeSettings(store, pick) {
     () => updateProfile(store, pick(WAKING_HOURS)),
     () => updateProfile(store, { waterGoalMl: pick([500, 2000, 2800, 10_000]) }),
     () => updateProfile(store, { unitVolume: pick(['ml', 'oz']), proteinGoalG: pick([0, 84, 84]) }),
-    () => addFixedSupplement(store, 'Iron', schedule.fixedTimes, { dosesPerDay: 1 }),
-    () => addFixedSupplement(store, 'Zinc', schedule.fixedTimes),
+    () => addFixedSupplement(store, 'Iron', schedule.fixedTimes, { dosesPerDay }),
     () => addIntervalSupplement(store, 'Creatine', ['01:00', '13:00'], schedule.intervalMin),
-    () => supplements.length > 0 && deleteSupplement(store, pick(supplements).id),
-    () => supplements.length > 0 && deleteSupplement(store, pick(supplements).id),
+    () => supplements.length > 1 && deleteSupplement(store, pick(supplements).id),
     () =>
       supplements.length > 0 &&
-      updateSupplement(store, pick(supplements).id, { ...schedule, dosesPerDay: 1 }),
+      updateSupplement(store, pick(supplements).id, { ...schedule, dosesPerDay }),
   ])();
 }
 
