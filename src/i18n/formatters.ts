@@ -67,8 +67,9 @@ export function createFormatters(locale: LocaleSettings): Formatters {
 
   const formatNumber = (value: number): string => numberFormat.format(value);
   const formatAmount = (value: number, unit: string): string => `${formatNumber(value)} ${unit}`;
+  // A no-break space keeps "pm" on the line of its time.
   const formatTimeOfDay = (time: TimeOfDay): string =>
-    formatWallClock('2000-01-01', time, timeOptions);
+    formatWallClock('2000-01-01', time, timeOptions).replace(/\s/g, '\u00a0');
 
   return {
     formatNumber,

@@ -35,7 +35,7 @@ export function AppText({
       allowFontScaling={false}
       style={[
         scaleTextVariant(variant, Math.min(fontScale, maxScale)),
-        { color: getToneColor(palette, tone) },
+        { color: getToneColor(palette, tone), minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -48,7 +48,7 @@ export function ItemRow({
   );
   const content = (
     <>
-      <IconTile icon={icon} hue={hue} />
+      {!isLargeText && <IconTile icon={icon} hue={hue} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" tone={hue === 'danger' ? 'danger' : 'neutral'}>
           {title}
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   text: { flex: 1, paddingVertical: 3 },
-  trailingValue: { maxWidth: '45%', textAlign: 'right' },
+  trailingValue: { maxWidth: '36%', textAlign: 'right' },
 });

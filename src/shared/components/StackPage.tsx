@@ -34,7 +34,7 @@ export function StackPage({ title, headerAction, footer, children }: StackPagePr
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => router.back()} />
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant="title" maxScale={1.2}>
               {title}
             </AppText>
           ) : (

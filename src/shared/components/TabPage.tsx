@@ -33,7 +33,7 @@ export function TabPage({
             <AppText role="heading" variant="tabTitle">
               {title}
             </AppText>
-            <AppText variant="caption" tone="secondary" maxScale={1.3}>
+            <AppText variant="caption" tone="secondary" maxScale={1.2}>
               {subtitle}
             </AppText>
           </View>

@@ -25,10 +25,10 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <View style={styles.header}>
-        <SkipButton />
-      </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <SkipButton />
+        </View>
         <StorageBanner />
         <View style={styles.introduction}>
           <WaterVessel level={0.68} height={vesselHeight} background="page" />
@@ -57,7 +57,7 @@ export function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  header: { alignItems: 'flex-end', paddingHorizontal: SPACE.sm, paddingVertical: 6 },
+  header: { alignItems: 'flex-end', marginRight: -SPACE.sm, paddingTop: 6 },
   content: { flexGrow: 1, gap: SPACE.gap, paddingHorizontal: SPACE.gutter },
   introduction: {
     flexGrow: 1,

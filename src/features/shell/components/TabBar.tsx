@@ -21,6 +21,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { palette } = useAppTheme();
   const colors = { backgroundColor: palette.surface, borderColor: palette.outline };
 
+  function openTab(routeName: string): void {
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    // A list scrolls to its top when its tab is pressed again.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, colors, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, titleKey, icon }) => {
@@ -31,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             label={t(`common.tabs.${titleKey}`)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => openTab(routeName)}
             style={styles.tab}
           >
             <Icon

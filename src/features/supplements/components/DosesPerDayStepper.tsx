@@ -26,7 +26,7 @@ export function DosesPerDayStepper({ value, onChange }: DosesPerDayStepperProps)
 
   return (
     <Card style={styles.card}>
-      <AppText variant="bodyStrong" style={styles.label}>
+      <AppText variant="bodyStrong" maxScale={1.6} style={styles.label}>
         {label}
       </AppText>
       <IconButton

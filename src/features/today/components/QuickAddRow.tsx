@@ -16,6 +16,7 @@ import { RADIUS, SPACE } from '@/shared/theme/metrics';
 import { logWater } from '@/store/logActions';
 
 const ICON_SIZE = 28;
+const MAX_TEXT_SCALE = 1.6;
 /** A small, a medium and a tall glass. */
 const GLASS_PATHS = [
   'M6.5 12h15l-1.6 12.3q-.3 2.2-2.4 2.2h-7q-2.1 0-2.4-2.2Z',
@@ -50,9 +51,9 @@ export function QuickAddRow(): ReactNode {
               strokeLinejoin="round"
             />
           </Svg>
-          <AppText variant="bodyStrong" tone="water" isCentered>
+          <AppText variant="bodyStrong" maxScale={MAX_TEXT_SCALE} tone="water" isCentered>
             {formatNumber(convertFromMl(amountMl, unit))}
-            <AppText variant="caption" tone="water">{` ${unit}`}</AppText>
+            <AppText variant="caption" maxScale={MAX_TEXT_SCALE} tone="water">{` ${unit}`}</AppText>
           </AppText>
         </Touchable>
       ))}
@@ -62,7 +63,9 @@ export function QuickAddRow(): ReactNode {
         style={[tileStyle, { backgroundColor: palette.inset }]}
       >
         <Icon name="add" size={ICON_SIZE} color={palette.foreground} />
-        <AppText variant="bodyStrong">{t('today.other')}</AppText>
+        <AppText variant="bodyStrong" maxScale={MAX_TEXT_SCALE}>
+          {t('today.other')}
+        </AppText>
       </Touchable>
     </View>
   );

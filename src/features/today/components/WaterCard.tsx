@@ -10,7 +10,8 @@ import { SPACE } from '@/shared/theme/metrics';
 
 import { QuickAddRow } from './QuickAddRow';
 import { SwipeVessel } from './SwipeVessel';
-import { WaterFigures } from './WaterFigures';
+import { WaterDetails } from './WaterDetails';
+import { WaterTotal } from './WaterTotal';
 import { getPaceStatus } from '../helpers/waterStatus';
 
 interface WaterCardProps {
@@ -22,26 +23,22 @@ export function WaterCard({ summary }: WaterCardProps): ReactNode {
   const profile = useStoreState((state) => state.profile);
   const time = useStoreState((state) => toTimeOfDay(state.nowMs));
   const pace = getPaceStatus(summary, profile, time);
-  const vessel = <SwipeVessel summary={summary} pace={pace} />;
-  const figures = <WaterFigures summary={summary} pace={pace} />;
+  const details = <WaterDetails summary={summary} pace={pace} />;
 
-  // Large text needs the full width. The amounts then precede the figures, to stay in view.
-  if (isLargeText) {
-    return (
-      <Card style={styles.card}>
-        <View style={styles.stackedVessel}>{vessel}</View>
-        <QuickAddRow />
-        {figures}
-      </Card>
-    );
-  }
+  // With large text the details move below the amounts, which then stay in view.
   return (
     <Card style={styles.card}>
       <View style={styles.columns}>
-        <View style={styles.vesselColumn}>{vessel}</View>
-        <View style={styles.figuresColumn}>{figures}</View>
+        <View style={isLargeText ? styles.narrowVesselColumn : styles.vesselColumn}>
+          <SwipeVessel summary={summary} pace={pace} />
+        </View>
+        <View style={styles.figuresColumn}>
+          <WaterTotal summary={summary} />
+          {!isLargeText && details}
+        </View>
       </View>
       <QuickAddRow />
+      {isLargeText && details}
     </Card>
   );
 }
@@ -50,6 +47,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACE.gutter },
   columns: { flexGrow: 1, flexDirection: 'row', gap: SPACE.gutter },
   vesselColumn: { flex: 11 },
-  figuresColumn: { flex: 9, minWidth: 120, justifyContent: 'center' },
-  stackedVessel: { flexGrow: 1, minHeight: 180 },
+  narrowVesselColumn: { flex: 6, minHeight: 170 },
+  figuresColumn: { flex: 9, minWidth: 120, justifyContent: 'center', gap: 10 },
 });
