@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Brimful</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/tools.css" />
     <style>
       html,
       body,
