@@ -31,7 +31,7 @@ function listPlatformTests(platform) {
 
 module.exports = {
   // The first test of a file compiles the app when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     createProject('unit', 'ios', [
       '<rootDir>/src/**/*.test.ts?(x)',
