@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { LogType } from '@/domain/model';
 import { Chip } from '@/shared/components/Chip';
@@ -18,13 +18,7 @@ interface TypeFilterProps {
 export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.chips}>
       {LOG_TYPES.map((type) => (
         <Chip
           key={type}
@@ -35,12 +29,10 @@ export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
           onPress={() => onChange(type === value ? null : type)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Chips that overflow a narrow screen scroll to its edges.
-  scroller: { marginHorizontal: -SPACE.gutter },
-  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });
