@@ -17,8 +17,8 @@ export const widgets = {
   },
   page: {
     title: 'Widgets',
-    heading: 'Log a drink in one tap',
-    introduction: 'Right from your home screen, without opening Brimful.',
+    heading: 'One tap per drink',
+    introduction: 'Log water from your home screen, without opening Brimful.',
     small: 'Small',
     medium: 'Medium',
     previewLabel: '{{size}} widget. {{progress}}',
