@@ -44,7 +44,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', '**/expo-env.d.ts']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
@@ -52,7 +52,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
 
-import { createPreviewApp } from './preview/createPreviewApp';
+import { createPreviewRoot } from './preview/createPreviewRoot';
 
-registerRootComponent(createPreviewApp());
+registerRootComponent(createPreviewRoot());

@@ -1,10 +1,11 @@
+import { type ReactNode, useState } from 'react';
+
 import { toDayKey } from '@/domain/days';
 import { toTimeOfDay } from '@/domain/timeOfDay';
 import type { DateTimePickerProps } from '@/services/services';
 import { Button } from '@/shared/components/Button';
 import { Dialog } from '@/shared/components/Dialog';
 import { TextField } from '@/shared/components/TextField';
-import { type ReactNode, useState } from 'react';
 
 /** Takes `HH:mm` or `YYYY-MM-DD` as text, in place of the phone's picker. */
 export function FakeDateTimePicker(props: DateTimePickerProps): ReactNode {

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
+import { createStateUrl, GALLERY_SECTIONS } from './galleryStates';
 import { PHONE_SIZES, type PhoneSize, TEXT_SIZES } from '../preview/phoneSizes';
 import { Select } from '../preview/Select';
-import { createStateUrl, GALLERY_SECTIONS } from './galleryStates';
 
 const THUMBNAIL_SCALE = 0.62;
 

@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/domain/timeOfDay';
 import type { ScheduledNotification } from '@/domain/scheduledNotification';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/domain/timeOfDay';
 import type { NotificationPermission } from '@/services/notifier';
 
-import type { FakeServices } from '../fakes/createFakeServices';
 import { PERMISSIONS } from './previewOptions';
 import { Select } from './Select';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 const POLL_INTERVAL_MS = 250;
 const CLOCK_STEPS_MIN = { '+30 min': 30, '+3 h': 180, '+1 day': MINUTES_PER_DAY };

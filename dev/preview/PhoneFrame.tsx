@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { SCENARIO_NAMES } from '../scenarios/scenarios';
 import { PHONE_SIZES, TEXT_SIZES } from './phoneSizes';
 import { Select } from './Select';
+import { SCENARIO_NAMES } from '../scenarios/scenarios';
 
 /** The element into which the framed app renders its live controls. */
 export const CONTROLS_ELEMENT_ID = 'controls';

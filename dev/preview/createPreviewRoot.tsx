@@ -4,15 +4,15 @@ import { createPortal } from 'react-dom';
 import { AppRoot } from '@/AppRoot';
 import { createAppRuntime } from '@/services/appRuntime';
 
-import { createFakeServices } from '../fakes/createFakeServices';
-import { MemoryFileStore } from '../fakes/MemoryFileStore';
-import { Gallery } from '../gallery/Gallery';
 import { DeviceControls } from './DeviceControls';
 import { LocalStorageFileStore } from './LocalStorageFileStore';
 import { CONTROLS_ELEMENT_ID, PhoneFrame } from './PhoneFrame';
 import { applyDeviceOptions, applyProfileOptions } from './previewOptions';
 import { runSteps } from './runSteps';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { MemoryFileStore } from '../fakes/MemoryFileStore';
+import { Gallery } from '../gallery/Gallery';
 import { WidgetGallery } from '../widgets/WidgetGallery';
 import { WidgetPanel } from '../widgets/WidgetPanel';
 

@@ -1,6 +1,7 @@
+import { type CSSProperties, type ReactNode, useLayoutEffect, useRef } from 'react';
+
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { FONT_FAMILY } from '@/shared/theme/typography';
-import { type CSSProperties, type ReactNode, useLayoutEffect, useRef } from 'react';
 
 import { findArguments, type Paint, toCssPaint } from './iosModifiers';
 import type { IosNode } from './iosTree';

@@ -1,5 +1,6 @@
-import type { IosWidgetProps } from '@/native/widgets/ios/iosTimeline';
 import type { CSSProperties, ReactNode } from 'react';
+
+import type { IosWidgetProps } from '@/native/widgets/ios/iosTimeline';
 
 import { IosImage, IosShape, IosText } from './IosLeafView';
 import {

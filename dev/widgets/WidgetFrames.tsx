@@ -1,3 +1,10 @@
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
+import { useFonts } from 'expo-font';
+import type { CSSProperties, ReactNode } from 'react';
+import type { ClickActionProps } from 'react-native-android-widget';
+
 import {
   type AndroidWidgetSize,
   type AndroidWidgetState,
@@ -6,12 +13,6 @@ import {
 import type { IosWidgetProps } from '@/native/widgets/ios/iosTimeline';
 import type { ColorScheme } from '@/shared/theme/palette';
 import { FONT_FAMILY } from '@/shared/theme/typography';
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
-import { useFonts } from 'expo-font';
-import type { CSSProperties, ReactNode } from 'react';
-import type { ClickActionProps } from 'react-native-android-widget';
 
 import { AndroidTreeView } from './AndroidTreeView';
 import { evaluateIosLayout } from './iosTree';

@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
+
 import { initializeI18n } from '@/i18n/initializeI18n';
 import type {
   AndroidWidgetSize,
   AndroidWidgetState,
 } from '@/native/widgets/android/renderAndroidWidget';
 import { createTimeline, type IosWidgetProps } from '@/native/widgets/ios/iosTimeline';
-import type { ReactNode } from 'react';
 
 import {
   AndroidWidgetFrame,

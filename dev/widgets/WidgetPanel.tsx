@@ -1,11 +1,12 @@
-import { handleWidgetEvent } from '@/native/widgets/android/handleWidgetEvent';
-import { createTimeline, type IosWidgetProps } from '@/native/widgets/ios/iosTimeline';
-import { WIDGET_NAME } from '@/native/widgets/widgetIdentity';
-import type { AppRuntime } from '@/services/appRuntime';
 import { type ReactNode, useSyncExternalStore } from 'react';
 import { useColorScheme } from 'react-native';
 import type { ClickActionProps } from 'react-native-android-widget';
 import { useStore } from 'zustand';
+
+import { handleWidgetEvent } from '@/native/widgets/android/handleWidgetEvent';
+import { createTimeline, type IosWidgetProps } from '@/native/widgets/ios/iosTimeline';
+import { WIDGET_NAME } from '@/native/widgets/widgetIdentity';
+import type { AppRuntime } from '@/services/appRuntime';
 
 import { AndroidWidgetFrame, IosWidgetFrame, Wallpaper, WIDGET_SIZES } from './WidgetFrames';
 import type { FakeServices } from '../fakes/createFakeServices';
@@ -50,7 +51,14 @@ export function WidgetPanel({ runtime, services }: WidgetPanelProps): ReactNode 
   }
 
   return (
-    <div style={{ display: 'grid', alignContent: 'start', gap: 16, width: 370 }}>
+    <div
+      style={{
+        display: 'grid',
+        gridTemplateColumns: 'repeat(auto-fill, 370px)',
+        gap: 16,
+        width: '100%',
+      }}
+    >
       <Wallpaper title="iOS widgets" appearance={scheme}>
         {WIDGET_SIZES.map((size) => (
           <IosWidgetFrame

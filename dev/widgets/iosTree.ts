@@ -1,6 +1,7 @@
+import type { WidgetEnvironment } from 'expo-widgets';
+
 import type { IosWidgetProps } from '@/native/widgets/ios/iosTimeline';
 import { renderIosWidget } from '@/native/widgets/ios/iosWidgetLayout';
-import type { WidgetEnvironment } from 'expo-widgets';
 
 /** A call of a modifier or shape function, such as `frame({ width: 44 })`. */
 export interface RecordedCall {

@@ -1,6 +1,6 @@
-import { setTimeZone } from '../../test/support/timeZone';
 import { getWeekStart, listDays, shiftDay, shiftMonth, toDayKey } from './days';
 import { combineDayAndTime } from './timeOfDay';
+import { setTimeZone } from '../../test/support/timeZone';
 
 test.each([
   ['America/Los_Angeles', '2027-01-11'],

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { setTimeZone } from '../../test/support/timeZone';
 import { listDays } from './days';
 import { addLogToMonths, EMPTY_MONTH, getDayLogs, getDayTargets, putDayState } from './history';
+import { setTimeZone } from '../../test/support/timeZone';
 
 const EMPTY_MONTHS = { '2027-02': EMPTY_MONTH, '2027-03': EMPTY_MONTH, '2027-04': EMPTY_MONTH };
 const INITIAL_GOALS = { waterGoalMl: 2000, proteinGoalG: 100 };

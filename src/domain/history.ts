@@ -42,7 +42,7 @@ export function findDayState(months: LoadedMonths, day: DayKey): DayState | unde
 }
 
 /** Returns the snapshot of `day`, or else the latest earlier one among `months`. */
-export function findLatestSnapshot(months: LoadedMonths, day: DayKey): DayState | undefined {
+function findLatestSnapshot(months: LoadedMonths, day: DayKey): DayState | undefined {
   const earlierMonthKeys = Object.keys(months).filter((key) => key <= toMonthKey(day));
   for (const key of earlierMonthKeys.sort().reverse()) {
     const snapshot = months[key]?.dayStates.findLast((dayState) => dayState.date <= day);

@@ -2,10 +2,9 @@ import type { DayKey } from './model';
 import { calculateExpectedMl } from './pace';
 import { getReminderId } from './reminders/reminder';
 import { listIntervalMinutes, resolveFireTime } from './reminders/reminderTimes';
+import { CHECK_INTERVAL_MIN } from './reminders/smartReminders';
 import { toTimeOfDay } from './timeOfDay';
 import type { WidgetSummary } from './widgetSummary';
-
-const CHECK_INTERVAL_MIN = 30;
 
 /** A time at which a smart reminder can be pending, and the id that it then has. */
 export interface PaceCheck {

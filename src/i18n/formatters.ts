@@ -43,12 +43,16 @@ export interface Formatters {
   formatDay(day: DayKey, format: DayFormat): string;
 }
 
-export function createFormatters(locale: LocaleSettings): Formatters {
-  const { languageTag, decimalSeparator, uses24HourClock } = locale;
-  const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 3 });
-  const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
+export function getTimeFormatOptions(locale: LocaleSettings): Intl.DateTimeFormatOptions {
+  return locale.uses24HourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+}
+
+export function createFormatters(locale: LocaleSettings): Formatters {
+  const { languageTag, decimalSeparator } = locale;
+  const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 3 });
+  const timeOptions = getTimeFormatOptions(locale);
   // Constructing an Intl formatter is slow on a phone, so each is created on first use.
   const dateFormats = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
 

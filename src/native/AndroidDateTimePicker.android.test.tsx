@@ -3,8 +3,8 @@ import { render } from '@testing-library/react-native';
 
 import { RuntimeProvider } from '@/shared/providers/RuntimeProvider';
 
-import { createTestRuntime } from '../../test/support/createTestRuntime';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { createTestRuntime } from '../../test/support/createTestRuntime';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },

@@ -3,9 +3,9 @@ import { completeOnboarding } from '@/store/profileActions';
 import { selectTodaySummary } from '@/store/selectors';
 import { deleteStoredData, saveStore } from '@/store/storageActions';
 
+import { createNativeFileStore } from './nativeFileStore';
 import { createTestRuntime, createTestServices } from '../../test/support/createTestRuntime';
 import { resetFileSystem } from '../../test/support/doubles/expoFileSystem';
-import { createNativeFileStore } from './nativeFileStore';
 
 jest.mock('expo-file-system', () =>
   jest.requireActual('../../test/support/doubles/expoFileSystem'),

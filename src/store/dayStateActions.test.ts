@@ -1,11 +1,11 @@
-import { createTestRuntime } from '../../test/support/createTestRuntime';
-import { loadDaySummary, logWaterAt, VITAMIN_D } from '../../test/support/storeFixtures';
-import { setTimeZone } from '../../test/support/timeZone';
 import { refreshTime } from './deviceActions';
 import { logDose } from './logActions';
 import { updateProfile } from './profileActions';
 import { saveStore } from './storageActions';
 import { addSupplement, updateSupplement } from './supplementActions';
+import { createTestRuntime } from '../../test/support/createTestRuntime';
+import { loadDaySummary, logWaterAt, VITAMIN_D } from '../../test/support/storeFixtures';
+import { setTimeZone } from '../../test/support/timeZone';
 
 const MONDAY_TO_WEDNESDAY = ['2027-01-11', '2027-01-12', '2027-01-13'];
 

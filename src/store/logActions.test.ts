@@ -1,5 +1,3 @@
-import { createTestRuntime } from '../../test/support/createTestRuntime';
-import { loadDaySummary, logWaterAt } from '../../test/support/storeFixtures';
 import {
   addLogs,
   createProteinLog,
@@ -10,6 +8,8 @@ import {
 } from './logActions';
 import { selectFirstUseDay, selectTodaySummary } from './selectors';
 import { saveStore } from './storageActions';
+import { createTestRuntime } from '../../test/support/createTestRuntime';
+import { loadDaySummary, logWaterAt } from '../../test/support/storeFixtures';
 
 const getWaterMl = (store) => selectTodaySummary(store.getState()).waterMl;
 

@@ -1,9 +1,9 @@
-import { createTestRuntime, createTestServices } from '../../test/support/createTestRuntime';
-import { loadDaySummary, logWaterAt } from '../../test/support/storeFixtures';
 import { logWater } from './logActions';
 import { completeOnboarding } from './profileActions';
 import { selectFirstUseDay, selectTodaySummary } from './selectors';
 import { deleteStoredData, saveStore } from './storageActions';
+import { createTestRuntime, createTestServices } from '../../test/support/createTestRuntime';
+import { loadDaySummary, logWaterAt } from '../../test/support/storeFixtures';
 
 const MONTH_FILE = '2027-01.json';
 

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { shiftDay } from '@/domain/days';
 
-import { createTestRuntime, createTestServices } from '../../test/support/createTestRuntime';
-import { loadDaySummary, logWaterAt } from '../../test/support/storeFixtures';
-import { setTimeZone } from '../../test/support/timeZone';
 import { refreshTime } from './deviceActions';
 import { deleteLog } from './logActions';
 import { updateProfile } from './profileActions';
 import { selectStreakDayCount } from './selectors';
+import { createTestRuntime, createTestServices } from '../../test/support/createTestRuntime';
+import { loadDaySummary, logWaterAt } from '../../test/support/storeFixtures';
+import { setTimeZone } from '../../test/support/timeZone';
 
 function recountStreak(store) {
   const { today } = store.getState();

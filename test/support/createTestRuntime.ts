@@ -4,7 +4,7 @@ import { createFakeServices, type FakeServices } from '../../dev/fakes/createFak
 import { applyScenario, type ScenarioName } from '../../dev/scenarios/scenarios';
 
 /** A Thursday. A time without an offset is local to the current time zone. */
-export const DEFAULT_NOW = '2027-01-14T14:10';
+const DEFAULT_NOW = '2027-01-14T14:10';
 
 export interface TestOptions {
   now?: string;

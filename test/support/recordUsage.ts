@@ -8,18 +8,7 @@ import { saveStore } from '@/store/storageActions';
 import { addSupplement, type SupplementFields } from '@/store/supplementActions';
 
 import { createTestRuntime } from './createTestRuntime';
-
-const SUPPLEMENT_FIELDS: SupplementFields = {
-  name: 'Vitamin D',
-  doseAmount: 1000,
-  doseUnit: 'IU',
-  dosesPerDay: 1,
-  windowStart: '07:00',
-  windowEnd: '23:00',
-  reminderMode: 'off',
-  fixedTimes: [],
-  intervalMin: null,
-};
+import { VITAMIN_D } from './storeFixtures';
 
 /**
  * Onboards at `onboardingTime` with goals of 2000 ml and 100 g unless `answers` differs. Returns
@@ -39,7 +28,7 @@ export function recordUsage(onboardingTime: string, answers: ProfileChanges = {}
     services,
     setNow,
     addSupplement(fields: Partial<SupplementFields> = {}) {
-      return addSupplement(store, { ...SUPPLEMENT_FIELDS, ...fields });
+      return addSupplement(store, { ...VITAMIN_D, ...fields });
     },
     logWater(time: string, amountMl: number) {
       setNow(time);

@@ -12,7 +12,7 @@ import {
   toTimeOfDay,
 } from '../timeOfDay';
 
-const CHECK_INTERVAL_MIN = 30;
+export const CHECK_INTERVAL_MIN = 30;
 const QUIET_MINUTES_BEFORE_SLEEP = 30;
 const MIN_SPACING_MS = 60 * MS_PER_MINUTE;
 

@@ -1,5 +1,5 @@
 /** The colours of one hue. `text` has a contrast of at least 4.5 on page, surface and `tint`. */
-export interface Hue {
+interface Hue {
   text: string;
   fill: string;
   tint: string;

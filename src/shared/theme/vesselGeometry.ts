@@ -10,7 +10,7 @@ export const INTERIOR_PATH =
 export const REFLECTION_PATH = 'M27 33L37 215';
 
 /** The y of the surface at 0% and at 100%. */
-export const EMPTY_LEVEL_Y = 266;
+const EMPTY_LEVEL_Y = 266;
 export const FULL_LEVEL_Y = 20;
 
 /** The marks at 25%, 50% and 75%. */

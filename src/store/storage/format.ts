@@ -14,7 +14,7 @@ import {
 } from '@/domain/model';
 import { scheduledNotificationSchema } from '@/domain/scheduledNotification';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 export const MAIN_FILE_NAME = 'main.json';
 
 /** Everything that is not a log or a day state. It does not grow with time. */
@@ -28,7 +28,7 @@ export const mainDataSchema = z.object({
   supplements: z.array(supplementSchema),
   reminderSettings: z.object({ water: reminderSettingSchema, protein: reminderSettingSchema }),
   scheduledNotifications: z.array(scheduledNotificationSchema),
-  /** Ids of the imported logs that the widget store still holds. */
+  /** Ids from the latest import, which the widget store may still hold. */
   importedWidgetLogIds: z.array(z.string()),
   streakCheckpoint: streakCheckpointSchema.nullable(),
 });

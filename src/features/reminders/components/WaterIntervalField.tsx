@@ -10,7 +10,6 @@ import { useStoreState } from '@/shared/hooks/useStoreState';
 import { useRuntime } from '@/shared/providers/RuntimeProvider';
 import { updateReminderSetting } from '@/store/reminderActions';
 
-
 const STEP_MIN = 15;
 /** A value that is replaced sooner than this was only part of what the user was typing. */
 const TYPING_TIMEOUT_MS = 2000;

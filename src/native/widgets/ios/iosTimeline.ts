@@ -7,6 +7,7 @@ import { ML_PER_OZ } from '@/domain/volume';
 import { listPaceChecks, type PaceCheck } from '@/domain/widgetPaceChecks';
 import type { WidgetTap } from '@/domain/widgetTaps';
 import type { widgets } from '@/i18n/en/widgets';
+import { getTimeFormatOptions } from '@/i18n/formatters';
 import type { WidgetContent } from '@/services/widgetStore';
 
 import { IOS_WIDGET_THEMES } from './iosWidgetThemes';
@@ -64,9 +65,7 @@ function createData(
     mlPerUnit: summary.unit === 'oz' ? ML_PER_OZ : 1,
     buttonAmountsMl: summary.buttonAmountsMl,
     languageTag: locale.languageTag,
-    timeFormat: locale.uses24HourClock
-      ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-      : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+    timeFormat: getTimeFormatOptions(locale),
     paceChecks: listPaceChecks(summary, day),
     deficitThresholdMl: PACE_DEFICIT_THRESHOLD_ML,
     reminderTemplate: t('reminders.notification.smartBody', { deficit: '{{deficit}}' }),
