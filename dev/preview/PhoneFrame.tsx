@@ -1,5 +1,8 @@
+import { useFonts } from 'expo-font';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+
+import { TEXT_FONTS } from '@/shared/theme/fonts';
 
 import { PHONE_SIZES, TEXT_SIZES } from './phoneSizes';
 import { Select } from './Select';
@@ -13,6 +16,8 @@ const FRAME_MARGIN = 72;
 
 /** The desktop page: the app in a phone-sized iframe, beside its controls. */
 export function PhoneFrame(): ReactNode {
+  // The widgets among the controls are drawn in this document, not in the iframe's.
+  useFonts(TEXT_FONTS);
   const pageQuery = new URLSearchParams(location.search);
   const [scenario, setScenario] = useState(pageQuery.get('scenario') ?? PERSISTENT_DATA);
   const [sizeName, setSizeName] = useState<keyof typeof PHONE_SIZES>('390 × 844');

@@ -64,12 +64,13 @@
 }
 .preview aside {
   box-sizing: border-box;
-  width: min(820px, 55vw);
+  width: min(830px, 58vw);
   height: 100%;
   overflow: auto;
   padding: 24px 8px;
 }
-.preview aside section {
+.preview aside > section,
+#controls > section {
   margin-top: 12px;
   padding: 14px 16px;
   border-radius: 18px;
@@ -77,7 +78,7 @@
 }
 .preview ul {
   width: 100%;
-  max-height: 170px;
+  max-height: 110px;
   margin: 0;
   overflow: auto;
   padding: 0;

@@ -1,6 +1,3 @@
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
 import { useFonts } from 'expo-font';
 import type { CSSProperties, ReactNode } from 'react';
 import type { ClickActionProps } from 'react-native-android-widget';
@@ -11,6 +8,7 @@ import {
   renderAndroidWidget,
 } from '@/native/widgets/android/renderAndroidWidget';
 import type { IosWidgetProps } from '@/native/widgets/ios/iosTimeline';
+import { TEXT_FONTS } from '@/shared/theme/fonts';
 import type { ColorScheme } from '@/shared/theme/palette';
 import { FONT_FAMILY } from '@/shared/theme/typography';
 
@@ -40,7 +38,7 @@ interface WallpaperProps {
 }
 
 export function Wallpaper({ title, appearance, children }: WallpaperProps): ReactNode {
-  const [areFontsLoaded] = useFonts({ Nunito_600SemiBold, Nunito_800ExtraBold, Nunito_900Black });
+  const [areFontsLoaded] = useFonts(TEXT_FONTS);
   const style: CSSProperties = {
     display: 'flex',
     flexWrap: 'wrap',

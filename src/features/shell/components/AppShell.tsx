@@ -1,7 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
 import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,10 +7,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStoreState } from '@/shared/hooks/useStoreState';
 import { AppThemeProvider } from '@/shared/providers/AppThemeProvider';
 import { useRuntime } from '@/shared/providers/RuntimeProvider';
+import { TEXT_FONTS } from '@/shared/theme/fonts';
 
 import { LoadFailureScreen } from '../screens/LoadFailureScreen';
 
-const FONTS = { Nunito_600SemiBold, Nunito_800ExtraBold, Nunito_900Black, ...Ionicons.font };
+const FONTS = { ...TEXT_FONTS, ...Ionicons.font };
 
 interface AppShellProps {
   children: ReactNode;

@@ -1,0 +1,6 @@
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
+
+/** The font files, by the family names in `FONT_FAMILY`. */
+export const TEXT_FONTS = { Nunito_600SemiBold, Nunito_800ExtraBold, Nunito_900Black };
