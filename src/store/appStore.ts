@@ -9,7 +9,7 @@ import type { NotificationPermission } from '@/services/notifier';
 import type { DeviceSettings, Services } from '@/services/services';
 
 import type { MainData } from './storage/format';
-import type { ReadFailure, Recovery } from './storage/readDataFile';
+import type { ReadFailure } from './storage/readDataFile';
 import { createRepository, type Repository } from './storage/repository';
 
 /** An addition has only `added`, a deletion only `removed`, and an edit both. */
@@ -35,7 +35,6 @@ export interface AppState extends MainData {
   /** False until the main file and the current months are in memory. */
   isLoaded: boolean;
   readFailure: ReadFailure | null;
-  recovery: Recovery | null;
   hasSaveFailed: boolean;
 }
 
@@ -61,6 +60,7 @@ export const INITIAL_MAIN_DATA: MainData = {
   scheduledNotifications: [],
   importedWidgetLogIds: [],
   streakCheckpoint: null,
+  recovery: null,
 };
 
 export function createAppStore(services: StoreServices): AppStore {
@@ -80,7 +80,6 @@ export function createAppStore(services: StoreServices): AppStore {
     notificationPermission: null,
     isLoaded: false,
     readFailure: null,
-    recovery: null,
     hasSaveFailed: false,
   }));
 

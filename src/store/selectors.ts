@@ -18,6 +18,7 @@ export function selectMainData(state: AppState): MainData {
     scheduledNotifications: state.scheduledNotifications,
     importedWidgetLogIds: state.importedWidgetLogIds,
     streakCheckpoint: state.streakCheckpoint,
+    recovery: state.recovery,
   };
 }
 

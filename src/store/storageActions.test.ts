@@ -70,6 +70,16 @@ describe('a corrupt file', () => {
     );
   });
 
+  test.each([
+    ['restored', [MONTH_FILE]],
+    ['lost', ['main.json', 'main.json.previous']],
+  ])('is still reported as %s by the next process', (expected, fileNames) => {
+    const services = createServicesWithTwoSaves();
+    truncateFiles(services, ...fileNames);
+    saveStore(restart(services));
+    expect(restart(services).getState().recovery).toBe(expected);
+  });
+
   test('leads to onboarding when no valid profile is left', () => {
     const services = createServicesWithTwoSaves();
     truncateFiles(services, 'main.json', 'main.json.previous');

@@ -6,15 +6,23 @@ import { selectMainData } from './selectors';
 export function loadStore(store: AppStore): void {
   if (store.getState().isLoaded) return;
   catchReadFailure(store, () => {
-    store.setState(store.repository.readMainData() ?? INITIAL_MAIN_DATA);
+    const { recovery: storedRecovery, ...mainData } =
+      store.repository.readMainData() ?? INITIAL_MAIN_DATA;
+    store.setState(mainData);
     const { today, onboardedAt } = store.getState();
     const months = includeDays(store, {}, today, today);
-    if (store.getState().recovery && onboardedAt) {
+    const { recovery } = store.getState();
+    if (recovery && onboardedAt) {
       // A previous copy can be older than the files beside it, so cached values are rebuilt.
       const firstUseAt = findFirstUseInstant(store, months, onboardedAt);
       store.setState({ firstUseAt, streakCheckpoint: null });
     }
-    store.setState({ months, isLoaded: true, readFailure: null });
+    store.setState({
+      months,
+      recovery: recovery ?? storedRecovery,
+      isLoaded: true,
+      readFailure: null,
+    });
   });
 }
 
@@ -42,7 +50,6 @@ export function deleteStoredData(store: AppStore): void {
     months: {},
     lastChange: null,
     readFailure: null,
-    recovery: null,
     hasSaveFailed: false,
   });
 }

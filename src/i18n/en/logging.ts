@@ -1,7 +1,7 @@
 export const logging = {
   amount: 'Amount',
   label: 'Label (optional)',
-  labelPlaceholder: 'What did you have?',
+  labelPlaceholder: 'e.g. Lunch',
   date: 'Date',
   time: 'Time',
   now: 'Now',
@@ -21,7 +21,7 @@ export const logging = {
     add: 'New preset',
     editTitle: 'Edit preset',
     name: 'Name',
-    namePlaceholder: 'Whey shake, eggs, lunch…',
+    namePlaceholder: 'e.g. Whey shake',
     grams: 'Grams of protein',
     limitError: 'You can keep up to {{max}} presets. Delete one to add another.',
     deleteTitle: 'Delete this preset?',

@@ -24,7 +24,7 @@ export const supplements = {
     addTitle: 'New supplement',
     editTitle: 'Edit supplement',
     name: 'Name',
-    namePlaceholder: 'Vitamin D, creatine, iron…',
+    namePlaceholder: 'e.g. Vitamin D',
     dose: 'Dose',
     unit: 'Unit',
     dosesPerDay: 'Doses per day',

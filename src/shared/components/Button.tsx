@@ -53,6 +53,7 @@ export function Button({
       <AppText
         variant={isCompact ? 'label' : 'bodyStrong'}
         tone={tone}
+        maxScale={1.7}
         isCentered
         style={styles.title}
       >
@@ -67,11 +68,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xs,
+    gap: 6,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
-  regular: { minHeight: FIELD_HEIGHT, paddingHorizontal: SPACE.lg },
+  regular: { minHeight: FIELD_HEIGHT, paddingHorizontal: 20 },
   compact: { paddingHorizontal: SPACE.gap },
   title: { flexShrink: 1 },
 });

@@ -1,11 +1,16 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { useAnimatedValue } from '../hooks/useAnimatedValue';
 import { useAppTheme } from '../providers/AppThemeProvider';
 import { RADIUS, SPACE } from '../theme/metrics';
+
+const FADE_SPRING = { duration: 160, dampingRatio: 1 };
 
 interface DialogProps {
   title: string;
@@ -18,36 +23,44 @@ interface DialogProps {
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const opacity = useAnimatedValue(1, 0, FADE_SPRING);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const content = (
+    <Animated.View
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.backdrop,
+        { backgroundColor: palette.backdrop, paddingTop: insets.top, paddingBottom: insets.bottom },
+        fadeStyle,
+      ]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Card style={styles.card}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+      </Card>
+    </Animated.View>
+  );
+
+  // A dialog's button often opens or closes a route, and UIKit drops a transition that starts while
+  // a Modal is being dismissed. The overlay presents no view controller.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.backdrop,
-          {
-            backgroundColor: palette.backdrop,
-            paddingTop: insets.top,
-            paddingBottom: insets.bottom,
-          },
-        ]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Card style={styles.card}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            {children}
-          </ScrollView>
-        </Card>
-      </View>
+      {content}
     </Modal>
   );
 }
@@ -59,6 +72,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACE.gutter,
   },
-  card: { width: '100%', maxWidth: 360, maxHeight: '96%', padding: 0, borderRadius: RADIUS.sheet },
+  card: {
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '96%',
+    padding: 0,
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
   content: { gap: SPACE.gap, padding: 20 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Highlight } from './Highlight';
 import { Touchable } from './Touchable';
 import { useHaptics } from '../hooks/useHaptics';
 import { useAppTheme } from '../providers/AppThemeProvider';
@@ -52,11 +53,11 @@ export function SegmentedControl<Value extends string>({
           onPress={() => selectOption(option)}
           style={isLargeText ? styles.wrappingOption : styles.option}
         >
-          <View style={[styles.thumb, option === value && { backgroundColor: palette.foreground }]}>
+          <Highlight color={option === value ? palette.foreground : undefined} style={styles.thumb}>
             <AppText variant="label" tone={option === value ? 'inverse' : 'secondary'}>
               {getOptionLabel(option)}
             </AppText>
-          </View>
+          </Highlight>
         </Touchable>
       ))}
     </View>

@@ -38,9 +38,10 @@ export function TabPage({
             </AppText>
           </View>
           {headerActions}
+          {toastPosition === 'top' && <UndoToast position="top" />}
         </View>
         {children}
-        <UndoToast position={toastPosition} />
+        {toastPosition === 'bottom' && <UndoToast position="bottom" />}
       </View>
     </View>
   );

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     boxShadow: '0 4px 14px rgba(0, 0, 0, 0.22)',
   },
-  top: { top: SPACE.xs, left: SPACE.gap, right: SPACE.gap, minHeight: 56 },
+  top: { top: SPACE.xs, bottom: 6, left: SPACE.gap, right: SPACE.gap },
   bottom: { bottom: SPACE.sm },
   message: { flex: 1 },
   undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 18 },

@@ -17,5 +17,6 @@ export const weekLayout = StyleSheet.create({
   },
   /** Its card must have no horizontal padding. */
   row: { flexDirection: 'row', alignSelf: 'center', width: '93%', minWidth: MIN_ROW_WIDTH },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  /** Yoga adds flex space on top of `minWidth`, so blank columns need that of the touchable ones. */
+  column: { flex: 1, minWidth: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

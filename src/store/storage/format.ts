@@ -17,6 +17,9 @@ import { scheduledNotificationSchema } from '@/domain/scheduledNotification';
 const SCHEMA_VERSION = 1;
 export const MAIN_FILE_NAME = 'main.json';
 
+/** Whether the previous copy replaced a corrupt file, or no valid copy was left. */
+const recoverySchema = z.enum(['restored', 'lost']);
+
 /** Everything that is not a log or a day state. It does not grow with time. */
 export const mainDataSchema = z.object({
   profile: profileSchema,
@@ -31,6 +34,8 @@ export const mainDataSchema = z.object({
   /** Ids from the latest import, which the widget store may still hold. */
   importedWidgetLogIds: z.array(z.string()),
   streakCheckpoint: streakCheckpointSchema.nullable(),
+  /** Stored until the user acknowledges it, since the Android widget task can be what finds it. */
+  recovery: recoverySchema.nullable(),
 });
 
 export const monthDataSchema = z.object({
@@ -38,6 +43,7 @@ export const monthDataSchema = z.object({
   dayStates: z.array(dayStateSchema),
 });
 
+export type Recovery = z.infer<typeof recoverySchema>;
 export type MainData = z.infer<typeof mainDataSchema>;
 
 export function getMonthFileName(month: MonthKey): string {

@@ -2,12 +2,10 @@ import type { z } from 'zod/v3';
 
 import type { FileStore } from '@/services/fileStore';
 
-import { parseFile } from './format';
+import { parseFile, type Recovery } from './format';
 import { getPreviousCopyName } from './transaction';
 
 export type ReadFailure = 'unreadable' | 'newerVersion';
-/** Whether the previous copy replaced a corrupt file, or no valid copy was left. */
-export type Recovery = 'restored' | 'lost';
 
 export class StorageReadError extends Error {
   readonly reason: ReadFailure;
@@ -28,10 +26,14 @@ export function wrapReadErrors<Result>(fileName: string, read: () => Result): Re
   }
 }
 
+export function getQuarantineName(fileName: string, index: number): string {
+  return `${fileName}.corrupt-${index}`;
+}
+
 function quarantineFile(fileStore: FileStore, fileName: string): void {
   let index = 1;
-  while (fileStore.hasFile(`${fileName}.corrupt-${index}`)) index += 1;
-  fileStore.renameFile(fileName, `${fileName}.corrupt-${index}`);
+  while (fileStore.hasFile(getQuarantineName(fileName, index))) index += 1;
+  fileStore.renameFile(fileName, getQuarantineName(fileName, index));
 }
 
 /**

@@ -12,9 +12,10 @@ import {
   mainDataSchema,
   monthDataSchema,
   parseMonthFileName,
+  type Recovery,
   serializeFile,
 } from './format';
-import { readDataFile, type Recovery, wrapReadErrors } from './readDataFile';
+import { getQuarantineName, readDataFile, wrapReadErrors } from './readDataFile';
 import { completeTransaction, replaceFiles } from './transaction';
 
 /** Maps the store's data to files. The read methods throw `StorageReadError`. */
@@ -47,6 +48,9 @@ export function createRepository(
     readMainData() {
       wrapReadErrors(MAIN_FILE_NAME, () => completeTransaction(fileStore));
       savedMainData = readFile(MAIN_FILE_NAME, mainDataSchema);
+      // A lost main file cannot record its own loss, so its quarantined copy stands for that.
+      const isLost = !savedMainData && fileStore.hasFile(getQuarantineName(MAIN_FILE_NAME, 1));
+      if (isLost) onRecovery('lost');
       return savedMainData;
     },
 

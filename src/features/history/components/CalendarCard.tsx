@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { DayKey } from '@/domain/model';
 import {
@@ -47,6 +47,8 @@ export function CalendarCard({ unit, selectedDay, onSelect }: CalendarCardProps)
       ? formatWeek(period, usageRange.lastDay, formatters)
       : formatters.formatDay(period.firstDay, 'monthYear');
 
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
   function selectDay(day: DayKey): void {
     playHaptic('selection');
     onSelect(day);
@@ -81,14 +83,7 @@ export function CalendarCard({ unit, selectedDay, onSelect }: CalendarCardProps)
           isDisabled={period.firstDay <= usageRange.firstDay}
           onPress={() => shiftSelection(-1)}
         />
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="bodyStrong"
-          maxScale={1.3}
-          isCentered
-          style={styles.title}
-        >
+        <AppText role="heading" variant="bodyStrong" maxScale={1.3} isCentered style={styles.title}>
           {title}
         </AppText>
         <IconButton

@@ -8,6 +8,7 @@ import type { DayKey } from '@/domain/model';
 import type { DayRange } from '@/domain/periods';
 import { AppText, type Tone } from '@/shared/components/AppText';
 import { ProgressRing } from '@/shared/components/ProgressRing';
+import { Highlight } from '@/shared/components/Highlight';
 import { Touchable } from '@/shared/components/Touchable';
 import { useFormatters } from '@/shared/hooks/useFormatters';
 import { useAppTheme } from '@/shared/providers/AppThemeProvider';
@@ -56,11 +57,11 @@ export function CalendarDay(props: CalendarDayProps): ReactNode {
 
   const { tone, backgroundColor } = getColors();
   const disc = (
-    <View style={[styles.disc, { backgroundColor }]}>
+    <Highlight color={backgroundColor} style={styles.disc}>
       <AppText variant="label" tone={tone} maxScale={1.25}>
         {formatters.formatNumber(getDayStart(day).getDate())}
       </AppText>
-    </View>
+    </Highlight>
   );
 
   return (

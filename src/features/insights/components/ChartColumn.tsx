@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DayKey } from '@/domain/model';
 import { AppText } from '@/shared/components/AppText';
+import { Highlight } from '@/shared/components/Highlight';
 import { Touchable } from '@/shared/components/Touchable';
 import { useFormatters } from '@/shared/hooks/useFormatters';
 import { useStoreState } from '@/shared/hooks/useStoreState';
@@ -34,11 +35,11 @@ export function ChartColumn({ chart, day, isSelected, onPress }: ChartColumnProp
   const content = (
     <>
       <BarGraphic bar={bar} goalRatio={goalRatio} type={chart.type} />
-      <View style={[styles.weekday, isSelected && { backgroundColor: palette.foreground }]}>
+      <Highlight color={isSelected ? palette.foreground : undefined} style={styles.weekday}>
         <AppText variant="captionStrong" tone={isSelected ? 'inverse' : 'secondary'} maxScale={1.4}>
           {formatters.formatDay(day, 'narrowWeekday')}
         </AppText>
-      </View>
+      </Highlight>
     </>
   );
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { DOSES_PER_DAY_LIMITS } from '@/domain/limits';
 import { AppText } from '@/shared/components/AppText';
@@ -22,6 +22,7 @@ export function DosesPerDayStepper({ value, onChange }: DosesPerDayStepperProps)
   function stepValue(delta: number): void {
     playHaptic('selection');
     onChange(value + delta);
+    AccessibilityInfo.announceForAccessibility(String(value + delta));
   }
 
   return (
@@ -36,9 +37,7 @@ export function DosesPerDayStepper({ value, onChange }: DosesPerDayStepperProps)
         isDisabled={value <= DOSES_PER_DAY_LIMITS.min}
         onPress={() => stepValue(-1)}
       />
-      <AppText variant="figure" aria-live="polite">
-        {value}
-      </AppText>
+      <AppText variant="figure">{value}</AppText>
       <IconButton
         icon="add"
         variant="tinted"

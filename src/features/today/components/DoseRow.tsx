@@ -94,5 +94,5 @@ export function DoseRow({ summary }: DoseRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   // As wide as the protein button above it.
-  button: { minWidth: 94 },
+  button: { minWidth: 96 },
 });

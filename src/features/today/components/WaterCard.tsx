@@ -29,10 +29,10 @@ export function WaterCard({ summary }: WaterCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.columns}>
-        <View style={isLargeText ? styles.narrowVesselColumn : styles.vesselColumn}>
+        <View style={styles.vesselColumn}>
           <SwipeVessel summary={summary} pace={pace} />
         </View>
-        <View style={styles.figuresColumn}>
+        <View style={[styles.figuresColumn, isLargeText && styles.wideFiguresColumn]}>
           <WaterTotal summary={summary} />
           {!isLargeText && details}
         </View>
@@ -46,7 +46,7 @@ export function WaterCard({ summary }: WaterCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACE.gutter },
   columns: { flexGrow: 1, flexDirection: 'row', gap: SPACE.gutter },
-  vesselColumn: { flex: 11 },
-  narrowVesselColumn: { flex: 6, minHeight: 170 },
-  figuresColumn: { flex: 9, minWidth: 120, justifyContent: 'center', gap: 10 },
+  vesselColumn: { flex: 1, minHeight: 170 },
+  figuresColumn: { width: '43%', minWidth: 120, justifyContent: 'center', gap: 10 },
+  wideFiguresColumn: { width: '57%' },
 });

@@ -49,7 +49,7 @@ export function Wave(props: WaveProps): ReactNode {
   });
 
   return (
-    <Animated.View style={[styles.wave, { top: 1 - height, opacity }, driftStyle]}>
+    <Animated.View style={[styles.wave, { top: 1 - Math.floor(height), opacity }, driftStyle]}>
       <Svg width={width * 2} height={height} viewBox="0 0 200 12" preserveAspectRatio="none">
         <Path d={WAVE_PATH} fill={color} />
       </Svg>
