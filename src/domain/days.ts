@@ -38,6 +38,10 @@ export function listDays(firstDay: DayKey, lastDay: DayKey): DayKey[] {
   return Array.from({ length }, (_, index) => shiftDay(firstDay, index));
 }
 
+export function isSameYear(left: DayKey, right: DayKey): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
+}
+
 export function getWeekStart(day: DayKey, firstWeekday: Weekday): DayKey {
   return toDayKey(startOfWeek(getDayStart(day), { weekStartsOn: firstWeekday }));
 }

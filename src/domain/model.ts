@@ -24,6 +24,8 @@ export const goalsSchema = z.object({
 
 export const profileSchema = goalsSchema.extend({
   id: z.string(),
+  /** The latest protein goal above 0, which applies again when protein is switched back on. */
+  lastProteinGoalG: positiveIntegerSchema,
   weightKg: z.number().positive().nullable(),
   unitWeight: z.enum(WEIGHT_UNITS),
   activity: z.enum(ACTIVITY_LEVELS),

@@ -7,6 +7,7 @@ export const DEFAULT_GOALS: Goals = { waterGoalMl: 2000, proteinGoalG: 100 };
 export const DEFAULT_PROFILE: Profile = {
   ...DEFAULT_GOALS,
   id: '',
+  lastProteinGoalG: DEFAULT_GOALS.proteinGoalG,
   weightKg: null,
   unitWeight: 'kg',
   activity: 'moderate',

@@ -15,7 +15,8 @@ function mergeProfile(profile: Profile, changes: ProfileChanges): Profile {
     profile.unitVolume,
     changes.unitVolume ?? profile.unitVolume,
   );
-  return { ...profile, quickAddMl, ...changes };
+  const lastProteinGoalG = changes.proteinGoalG || profile.proteinGoalG || profile.lastProteinGoalG;
+  return { ...profile, quickAddMl, lastProteinGoalG, ...changes };
 }
 
 /** Saves the profile. Fields that `answers` omits keep their defaults. */

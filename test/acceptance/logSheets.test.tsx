@@ -69,6 +69,21 @@ describe('water', () => {
     ]);
   });
 
+  test('names the day of a back-dated log in the toast', async () => {
+    await openSheet('Other amount');
+    enterText('Amount', '400');
+    await pickValue(/^Date/, '2027-01-13');
+    await press('Save');
+    expect(screen.getByText('400 ml added · Yesterday')).toBeOnTheScreen();
+  });
+
+  test('ignores a step that would reach 0', async () => {
+    await openSheet('Other amount');
+    await press('Increase Amount');
+    await press('Decrease Amount');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('50');
+  });
+
   test('logs once for a double tap on Save', async () => {
     const { store } = await openSheet('Other amount');
     enterText('Amount', '300');

@@ -58,6 +58,46 @@ test('saves the defaults on Skip', async () => {
   });
 });
 
+test('keeps the answers of completed steps on Skip', async () => {
+  const { store } = await openBodyStep();
+  enterText('Weight', '90');
+  await press('Continue');
+  await pickValue(/^Wake up/, '05:00');
+  await press('Continue');
+  await press('Skip');
+  expect(store.getState().profile).toMatchObject({
+    weightKg: 90,
+    wakeTime: '05:00',
+    waterGoalMl: 2000,
+  });
+});
+
+test('keeps an edited goal after going back a step', async () => {
+  await openBodyStep();
+  await continueToGoals();
+  enterText('Protein goal', '120');
+  await press('Back');
+  await press('Continue');
+  expect(screen.getByLabelText('Protein goal')).toHaveDisplayValue('120');
+});
+
+test('keeps the volume of a typed goal when the unit is switched and switched back', async () => {
+  await openBodyStep();
+  await continueToGoals();
+  enterText('Water goal', '2500');
+  await press('oz', 'radio');
+  await press('ml', 'radio');
+  expect(screen.getByLabelText('Water goal')).toHaveDisplayValue('2500');
+});
+
+test('saves a protein goal of 0 when protein is switched off', async () => {
+  const { store } = await openBodyStep();
+  await continueToGoals();
+  await press('Track protein', 'switch');
+  await press('Start tracking');
+  expect(store.getState().profile.proteinGoalG).toBe(0);
+});
+
 test('requests the notification permission as onboarding ends', async () => {
   const { services } = await openBodyStep();
   const requestPermission = jest.spyOn(services.notifier, 'requestPermission');

@@ -158,3 +158,8 @@ test('a row leads to the supplements', async () => {
   await press(/^Dose reminders/);
   expect(screen).toHavePathname('/supplements');
 });
+
+test('names the day on which reminders return when it is before the wake time', async () => {
+  await renderApp({ initialUrl: '/reminders', now: '2027-01-12T00:10' });
+  expect(screen.getByText('Reminders return on Wednesday')).toBeOnTheScreen();
+});

@@ -117,6 +117,14 @@ describe('goals', () => {
     expect(screen.queryByRole('button', { name: 'Protein' })).toBeNull();
   });
 
+  test('restores the previous protein goal when protein is switched back on', async () => {
+    const { store } = await openSettings();
+    act(() => [200, 0].forEach((proteinGoalG) => updateProfile(store, { proteinGoalG })));
+    await press(/^Goals/);
+    await press('Track protein', 'switch');
+    expect(screen.getByLabelText('Protein goal')).toHaveDisplayValue('200');
+  });
+
   test('keeps the volume of a goal that is saved unchanged in oz', async () => {
     const { store } = await openGoals();
     act(() => updateProfile(store, { unitVolume: 'oz' }));

@@ -19,5 +19,6 @@ export const profile = {
   sameTimeError: 'Choose a bedtime that differs from your wake-up time.',
   waterGoal: 'Water goal',
   proteinGoal: 'Protein goal',
+  trackProtein: 'Track protein',
   volumeUnit: 'Units',
 } as const;

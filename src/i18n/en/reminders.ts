@@ -1,6 +1,10 @@
 export const reminders = {
   title: 'Reminders',
-  mute: { title: 'Mute today', hint: 'Reminders return tomorrow' },
+  mute: {
+    title: 'Mute today',
+    hint: 'Reminders return tomorrow',
+    nightHint: 'Reminders return on {{weekday}}',
+  },
   permission: {
     denied: {
       title: 'Notifications are off',

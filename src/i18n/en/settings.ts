@@ -2,6 +2,7 @@ export const settings = {
   title: 'Settings',
   you: 'You',
   profile: 'Profile',
+  noWeight: 'Add your weight',
   goals: 'Goals',
   reminders: 'Reminders',
   logging: 'Logging',
@@ -25,13 +26,11 @@ export const settings = {
   },
   goalOffer: {
     title: 'Update your goals?',
-    message: 'Brimful now suggests {{suggested}} a day. Your goals are {{current}}.',
+    message: 'Brimful now suggests {{suggested}} a day, instead of {{current}}.',
     confirm: 'Use suggested goals',
     cancel: 'Keep my goals',
   },
   goalsPage: {
-    trackProtein: 'Track protein',
-    trackProteinHint: 'Shown on Today and in Insights',
     use: 'Use',
     noWeightTitle: 'Get a suggestion',
     noWeightHint: 'Add your weight in Profile.',

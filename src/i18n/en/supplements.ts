@@ -35,7 +35,7 @@ export const supplements = {
     reminders: 'Reminders',
     modeHint: {
       off: 'No reminders for this supplement.',
-      fixed: 'A time is skipped once you’ve taken its dose.',
+      fixed: 'Reminds you at these times, even outside the window, until the dose is taken.',
       interval: 'Repeats through the window until every dose is taken.',
     },
     limitError: 'You can keep up to {{max}} supplements. Delete one to add another.',

@@ -10,20 +10,21 @@ import { SPACE } from '../theme/metrics';
 const TOAST_CLEARANCE = 66;
 
 /**
- * A tab with scrolling content. When the content overflows, the toast covers the header instead,
+ * A tab with scrolling content. When the content overflows, the toast by default covers the header,
  * so that it never covers a logging control.
  * The scroll view is Gesture Handler's, so that a swipe and a scroll exclude each other.
  */
 export function ScrollingTabPage({
+  toastPosition,
   children,
   ...pageProps
-}: Omit<TabPageProps, 'toastPosition'>): ReactNode {
+}: TabPageProps): ReactNode {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
 
   return (
-    <TabPage {...pageProps} toastPosition={isOverflowing ? 'top' : 'bottom'}>
+    <TabPage {...pageProps} toastPosition={toastPosition ?? (isOverflowing ? 'top' : 'bottom')}>
       <ScrollView
         alwaysBounceVertical={false}
         showsVerticalScrollIndicator={false}

@@ -1,7 +1,11 @@
 import { t } from 'i18next';
 
+import { toDayKey } from '@/domain/days';
+import { getLogInstant } from '@/domain/logs';
 import type { IntakeLog, Supplement } from '@/domain/model';
 import type { AppState, LogChange } from '@/store/appStore';
+
+import { formatRelativeDay } from './formatRelativeDay';
 
 export function getSupplementName(supplements: readonly Supplement[], id: string): string {
   return (
@@ -28,5 +32,12 @@ export function describeLogChange({ added, removed }: LogChange, state: AppState
   if (removedLog) return t('common.toast.removed', { subject: describeLog(removedLog, state) });
   if (!addedLog || added.length > 1) return t('common.toast.dosesTaken', { count: added.length });
   const subject = describeLog(addedLog, state);
-  return t(addedLog.type === 'dose' ? 'common.toast.taken' : 'common.toast.added', { subject });
+  const text = t(addedLog.type === 'dose' ? 'common.toast.taken' : 'common.toast.added', {
+    subject,
+  });
+  const day = toDayKey(getLogInstant(addedLog));
+  // Today's figures do not move for a back-dated log, so the toast says where it went.
+  return day === state.today
+    ? text
+    : `${text} · ${formatRelativeDay(day, state.today, state.formatters)}`;
 }

@@ -1,11 +1,7 @@
-import { getDayStart, toMonthKey } from '@/domain/days';
+import { getDayStart, isSameYear, toMonthKey } from '@/domain/days';
 import type { DayKey } from '@/domain/model';
 import type { DayRange } from '@/domain/periods';
 import type { Formatters } from '@/i18n/formatters';
-
-export function isSameYear(left: DayKey, right: DayKey): boolean {
-  return left.slice(0, 4) === right.slice(0, 4);
-}
 
 /**
  * Returns "11–17 January" or "28 Dec – 3 Jan", with the year unless the week ends in the year of

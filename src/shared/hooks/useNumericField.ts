@@ -27,9 +27,11 @@ export interface NumericField {
   isDirty: boolean;
   setText: (text: string) => void;
   setValue: (value: number) => void;
+  /** Returns to `initialValue`. */
+  reset: () => void;
   /** Shows the error of a field that was left empty. */
   revealError: () => void;
-  /** Adds `delta`, within the limits. An invalid field counts as 0. */
+  /** Adds `delta`, within the limits. An invalid field counts as 0, and a step to 0 is ignored. */
   step: (delta: number) => void;
 }
 
@@ -71,10 +73,11 @@ export function useNumericField(options: NumericFieldOptions): NumericField {
     isDirty: text !== initialText,
     setText: setEditedText,
     setValue,
+    reset: () => setEditedText(null),
     revealError: () => setEditedText(text),
     step(delta) {
       const sum = roundToDecimals((value ?? 0) + delta, limits.decimalCount);
-      setValue(clamp(sum, limits.min, limits.max));
+      if (sum > 0) setValue(clamp(sum, limits.min, limits.max));
     },
   };
 }

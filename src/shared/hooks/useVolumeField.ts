@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { clamp } from '@/domain/arithmetic';
 import { WATER_GOAL_ML_LIMITS, WATER_LOG_ML_LIMITS } from '@/domain/limits';
 import type { VolumeUnit } from '@/domain/model';
@@ -21,6 +23,8 @@ export interface VolumeField extends NumericField {
   /** Null while the text is invalid. */
   valueMl: number | null;
   stepSize: number;
+  /** Sets an exact volume, which is displayed in whichever unit applies. */
+  setValueMl: (valueMl: number) => void;
 }
 
 /** A numeric field that is typed in `unit` and stored in ml. */
@@ -30,7 +34,9 @@ export function useVolumeField(
   unit: VolumeUnit,
 ): VolumeField {
   const { limitsMl, convertToMl } = VOLUME_RULES[kind];
-  const initialValue = initialMl === null ? null : convertFromMl(initialMl, unit);
+  const [assignedMl, setAssignedMl] = useState<number | null>(null);
+  const exactMl = assignedMl ?? initialMl;
+  const initialValue = exactMl === null ? null : convertFromMl(exactMl, unit);
   const field = useNumericField({
     initialValue,
     limits: convertVolumeLimits(limitsMl, unit),
@@ -40,9 +46,18 @@ export function useVolumeField(
   function getValueMl(): number | null {
     if (field.value === null) return null;
     // 250 ml reads 8.5 oz, which converts to 252 ml. An unchanged amount keeps its volume.
-    if (field.value === initialValue) return initialMl;
+    if (field.value === initialValue) return exactMl;
     return clamp(convertToMl(field.value, unit), limitsMl.min, limitsMl.max);
   }
 
-  return { ...field, valueMl: getValueMl(), stepSize: STEP_SIZES[unit] };
+  return {
+    ...field,
+    valueMl: getValueMl(),
+    stepSize: STEP_SIZES[unit],
+    isDirty: field.isDirty || exactMl !== initialMl,
+    setValueMl(valueMl) {
+      setAssignedMl(valueMl);
+      field.reset();
+    },
+  };
 }

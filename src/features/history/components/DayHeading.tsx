@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { type DaySummary, getDisplayedWaterTotal } from '@/domain/daySummary';
 import type { DayKey, LogType } from '@/domain/model';
 import { AppText } from '@/shared/components/AppText';
+import { formatRelativeDay } from '@/shared/helpers/formatRelativeDay';
 import { useDaySummaries } from '@/shared/hooks/useDaySummaries';
 import { useFormatters } from '@/shared/hooks/useFormatters';
 import { useStoreState } from '@/shared/hooks/useStoreState';
 import { SPACE } from '@/shared/theme/metrics';
-
-import { formatDayTitle } from '../helpers/formatDayTitle';
 
 interface DayTotal {
   type: LogType;
@@ -48,7 +47,7 @@ export function DayHeading({ day }: DayHeadingProps): ReactNode {
     return totals;
   }
 
-  const title = formatDayTitle(day, today, formatters);
+  const title = formatRelativeDay(day, today, formatters, 'long');
   const totals = summary ? listTotals(summary) : [];
   return (
     <View

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isSameYear } from '@/domain/days';
 import type { DayKey } from '@/domain/model';
 import { IconButton } from '@/shared/components/IconButton';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { TabPage } from '@/shared/components/TabPage';
-import { isSameYear } from '@/shared/helpers/formatWeek';
 import { useFormatters } from '@/shared/hooks/useFormatters';
 import { useUsageRange } from '@/shared/hooks/useUsageRange';
 import { SPACE } from '@/shared/theme/metrics';

@@ -39,6 +39,7 @@ export function InsightsScreen(): ReactNode {
 
   return (
     <ScrollingTabPage
+      toastPosition="bottom"
       title={t('common.tabs.insights')}
       subtitle={getSubtitle()}
       headerActions={

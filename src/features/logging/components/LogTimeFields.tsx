@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { shiftDay, toDayKey } from '@/domain/days';
+import { toDayKey } from '@/domain/days';
 import { combineDayAndTime } from '@/domain/timeOfDay';
 import { FieldError } from '@/shared/components/FieldError';
 import { FieldPair } from '@/shared/components/FieldPair';
 import { PickerButton } from '@/shared/components/PickerButton';
 import { TimeField } from '@/shared/components/TimeField';
+import { formatRelativeDay } from '@/shared/helpers/formatRelativeDay';
 import { useFormatters } from '@/shared/hooks/useFormatters';
 import { useStoreState } from '@/shared/hooks/useStoreState';
 import { useRuntime } from '@/shared/providers/RuntimeProvider';
@@ -20,16 +21,10 @@ interface LogTimeFieldsProps {
 export function LogTimeFields({ logTime }: LogTimeFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { DateTimePicker } = useRuntime().services;
-  const { formatDay } = useFormatters();
+  const formatters = useFormatters();
   const today = useStoreState((state) => state.today);
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   const { day, time, instant, isInFuture, select } = logTime;
-
-  function getDayText(): string {
-    if (day === today) return t('common.today');
-    if (day === shiftDay(today, -1)) return t('common.yesterday');
-    return formatDay(day, 'shortDayMonthYear');
-  }
 
   function confirmDate(date: Date): void {
     setIsDatePickerOpen(false);
@@ -41,7 +36,7 @@ export function LogTimeFields({ logTime }: LogTimeFieldsProps): ReactNode {
       <FieldPair>
         <PickerButton
           label={t('logging.date')}
-          valueText={getDayText()}
+          valueText={formatRelativeDay(day, today, formatters)}
           icon="calendar-clear-outline"
           onPress={() => setIsDatePickerOpen(true)}
         />

@@ -68,7 +68,7 @@ export function DoseSheet(): ReactNode {
       <AmountField
         label={t('logging.amount')}
         field={amount}
-        stepSize={dose.doseAmount >= 100 ? 50 : 1}
+        stepSize={dose.doseAmount >= 100 ? 50 : Math.min(dose.doseAmount, 1)}
         hue="dose"
       />
     </LogSheet>

@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/shared/components/Button';
+import type { ProfileChanges } from '@/store/profileActions';
 
 import { useFinishOnboarding } from '../hooks/useFinishOnboarding';
 
-/** Ends onboarding with the default profile. */
-export function SkipButton(): ReactNode {
+interface SkipButtonProps {
+  completedAnswers?: ProfileChanges;
+}
+
+/** Ends onboarding with the defaults for everything but `completedAnswers`. */
+export function SkipButton({ completedAnswers = {} }: SkipButtonProps): ReactNode {
   const { t } = useTranslation();
   const finishOnboarding = useFinishOnboarding();
   return (
@@ -14,7 +19,7 @@ export function SkipButton(): ReactNode {
       title={t('onboarding.skip')}
       variant="plain"
       isCompact
-      onPress={() => finishOnboarding({})}
+      onPress={() => finishOnboarding(completedAnswers)}
     />
   );
 }

@@ -8,6 +8,7 @@ import { StackPage } from '@/shared/components/StackPage';
 import { StorageBanner } from '@/shared/components/StorageBanner';
 import { useAppTheme } from '@/shared/providers/AppThemeProvider';
 import { RADIUS, SPACE } from '@/shared/theme/metrics';
+import type { ProfileChanges } from '@/store/profileActions';
 
 import { SkipButton } from './SkipButton';
 
@@ -17,6 +18,8 @@ interface StepPageProps {
   step: (typeof STEPS)[number];
   title: string;
   subtitle: string;
+  /** The answers of the earlier steps, which Skip keeps. */
+  completedAnswers?: ProfileChanges;
   /** Null while a field is invalid. */
   onContinue: (() => void) | null;
   children: ReactNode;
@@ -26,6 +29,7 @@ export function StepPage({
   step,
   title,
   subtitle,
+  completedAnswers,
   onContinue,
   children,
 }: StepPageProps): ReactNode {
@@ -58,7 +62,11 @@ export function StepPage({
     />
   );
   return (
-    <StackPage title={progress} headerAction={<SkipButton />} footer={continueButton}>
+    <StackPage
+      title={progress}
+      headerAction={<SkipButton completedAnswers={completedAnswers} />}
+      footer={continueButton}
+    >
       <StorageBanner />
       <View style={styles.heading}>
         <AppText role="heading" variant="tabTitle">

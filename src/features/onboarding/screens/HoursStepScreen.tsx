@@ -14,12 +14,14 @@ import { StepPage } from '../components/StepPage';
 export function HoursStepScreen(): ReactNode {
   const { t } = useTranslation();
   const { answers, updateAnswers } = useAnswers();
+  const { weightKg, unitWeight, activity } = answers;
 
   return (
     <StepPage
       step={2}
       title={t('onboarding.hours.title')}
       subtitle={t('onboarding.hours.subtitle')}
+      completedAnswers={{ weightKg, unitWeight, activity }}
       onContinue={areWakingHoursValid(answers) ? () => router.navigate('/onboarding/goals') : null}
     >
       <DayDial hours={answers} />

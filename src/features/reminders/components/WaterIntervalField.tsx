@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { INTERVAL_MIN_LIMITS } from '@/domain/limits';
 import { AmountField } from '@/shared/components/AmountField';
 import { Footnote } from '@/shared/components/Footnote';
+import { LabeledField } from '@/shared/components/LabeledField';
 import { useFormatters } from '@/shared/hooks/useFormatters';
 import { useNumericField } from '@/shared/hooks/useNumericField';
 import { useStoreState } from '@/shared/hooks/useStoreState';
@@ -46,12 +47,14 @@ export function WaterIntervalField({ initialIntervalMin }: WaterIntervalFieldPro
   };
   return (
     <>
-      <AmountField
-        label={t('common.interval.label')}
-        field={field}
-        stepSize={STEP_MIN}
-        hue="water"
-      />
+      <LabeledField label={t('common.interval.label')}>
+        <AmountField
+          label={t('common.interval.label')}
+          field={field}
+          stepSize={STEP_MIN}
+          hue="water"
+        />
+      </LabeledField>
       <Footnote
         text={t(
           `reminders.note.${field.errorMessage ? 'intervalNotSaved' : 'interval'}`,

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { shiftDay } from '@/domain/days';
+import { toTimeOfDay } from '@/domain/timeOfDay';
 import { RowCard } from '@/shared/components/RowCard';
 import { StackPage } from '@/shared/components/StackPage';
 import { SwitchRow } from '@/shared/components/SwitchRow';
+import { useFormatters } from '@/shared/hooks/useFormatters';
 import { useStoreState } from '@/shared/hooks/useStoreState';
 import { useRuntime } from '@/shared/providers/RuntimeProvider';
 import { setMutedToday } from '@/store/reminderActions';
@@ -22,6 +25,10 @@ export function RemindersScreen(): ReactNode {
   const plan = useReminderPlan();
   const isMuted = useStoreState(selectIsMutedToday);
   const isProteinTracked = useStoreState((state) => state.profile.proteinGoalG > 0);
+  const { formatDay } = useFormatters();
+  const tomorrow = useStoreState((state) => shiftDay(state.today, 1));
+  // Between midnight and wake, "tomorrow" would be read as "after I sleep".
+  const isNight = useStoreState((state) => toTimeOfDay(state.nowMs) < state.profile.wakeTime);
 
   return (
     <StackPage title={t('reminders.title')}>
@@ -30,7 +37,9 @@ export function RemindersScreen(): ReactNode {
         <SwitchRow
           icon={isMuted ? 'notifications-off' : 'notifications-off-outline'}
           title={t('reminders.mute.title')}
-          subtitle={t('reminders.mute.hint')}
+          subtitle={t(isNight ? 'reminders.mute.nightHint' : 'reminders.mute.hint', {
+            weekday: formatDay(tomorrow, 'weekday'),
+          })}
           isOn={isMuted}
           onChange={(isOn) => setMutedToday(store, isOn)}
         />

@@ -23,10 +23,11 @@ export function SettingsMenuScreen(): ReactNode {
   const formatters = useFormatters();
   const profile = useStoreState((state) => state.profile);
   const waterReminderMode = useStoreState((state) => state.reminderSettings.water.mode);
-  const weight =
-    profile.weightKg === null
-      ? null
-      : formatters.formatWeight(profile.weightKg, profile.unitWeight);
+  const { weightKg, unitWeight, activity } = profile;
+  const profileSummary =
+    weightKg === null
+      ? t('settings.noWeight')
+      : `${formatters.formatWeight(weightKg, unitWeight)} · ${t(`profile.activityLevel.${activity}`)}`;
 
   return (
     <StackPage title={t('settings.title')}>
@@ -35,9 +36,7 @@ export function SettingsMenuScreen(): ReactNode {
           <ItemRow
             icon="person-outline"
             title={t('settings.profile')}
-            value={[weight, t(`profile.activityLevel.${profile.activity}`)]
-              .filter(Boolean)
-              .join(' · ')}
+            value={profileSummary}
             hasChevron
             onPress={() => router.navigate('/settings/profile')}
           />

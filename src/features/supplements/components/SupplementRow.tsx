@@ -32,7 +32,8 @@ export function SupplementRow({ supplement, takenCount }: SupplementRowProps): R
   const { takeDose, extraDoseDialog } = useConfirmedDose(supplement);
   const { id, name, dosesPerDay, windowStart, windowEnd } = supplement;
   const isComplete = takenCount >= dosesPerDay;
-  const details = `${formatDose(supplement)} · ${formatTimeOfDay(windowStart)}–${formatTimeOfDay(windowEnd)}`;
+  const doseText = `${formatDose(supplement)} · `;
+  const windowText = `${formatTimeOfDay(windowStart)}–${formatTimeOfDay(windowEnd)}`;
 
   function undoDose(): void {
     if (!deleteLatestDose(store, id)) playHaptic('light');
@@ -60,7 +61,7 @@ export function SupplementRow({ supplement, takenCount }: SupplementRowProps): R
           <Touchable
             label={[
               name,
-              details,
+              doseText + windowText,
               t('supplements.takenOfDue', { taken: takenCount, due: dosesPerDay }),
             ].join(', ')}
             accessibilityHint={t('supplements.editHint')}
@@ -82,9 +83,14 @@ export function SupplementRow({ supplement, takenCount }: SupplementRowProps): R
             )}
             <View style={styles.text}>
               <AppText variant="bodyStrong">{name}</AppText>
-              <AppText variant="caption" tone="secondary">
-                {details}
-              </AppText>
+              <View style={styles.details}>
+                <AppText variant="caption" tone="secondary">
+                  {doseText}
+                </AppText>
+                <AppText variant="caption" tone="secondary">
+                  {windowText}
+                </AppText>
+              </View>
               {isLargeText && count}
             </View>
             {!isLargeText && count}
@@ -114,4 +120,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   text: { flex: 1 },
+  // The window moves to the next line whole.
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
 });
