@@ -2,16 +2,12 @@
 // Run it with `npm run build:widget-preview`.
 import { chromium } from '@playwright/test';
 
+import { openBuiltPreview } from './openBuiltPreview.mjs';
 import { findChromium } from '../test/support/findChromium.js';
 
 const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage({ deviceScaleFactor: 3 });
-await page.route('**/*', (route) => {
-  const { pathname } = new URL(route.request().url());
-  const isDocument = route.request().resourceType() === 'document';
-  return route.fulfill({ path: `dev/dist${isDocument ? '/index.html' : pathname}` });
-});
-await page.goto('http://localhost/gallery/widgets');
+await openBuiltPreview(page, '/gallery/widgets');
 await page.addStyleTag({ content: 'section { background: none !important }' });
 
 const widget = page.getByLabel('In progress: Android light').getByTestId('android-widget').first();
