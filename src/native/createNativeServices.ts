@@ -34,7 +34,7 @@ const systemUi: SystemUi = {
 
 export function createNativeServices(): Services {
   return {
-    fileStore: createNativeFileStore(),
+    fileStore: createNativeFileStore('brimful'),
     notifier: createNativeNotifier(),
     widgetStore: createNativeWidgetStore(),
     clock: createNativeClock(),

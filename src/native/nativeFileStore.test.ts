@@ -16,7 +16,7 @@ beforeEach(resetFileSystem);
 function startStore() {
   const services = {
     ...createTestServices({ scenario: 'empty' }),
-    fileStore: createNativeFileStore(),
+    fileStore: createNativeFileStore('brimful'),
   };
   return createTestRuntime({ services }).store;
 }
@@ -32,7 +32,7 @@ function saveThreeLogs() {
 }
 
 test('lists no files before the directory exists', () => {
-  expect(createNativeFileStore().listFileNames()).toEqual([]);
+  expect(createNativeFileStore('brimful').listFileNames()).toEqual([]);
 });
 
 test('restores the data of repeated saves', () => {
@@ -42,7 +42,7 @@ test('restores the data of repeated saves', () => {
 
 test('leaves no temporary file or journal after a save', () => {
   saveThreeLogs();
-  expect(createNativeFileStore().listFileNames().sort()).toEqual([
+  expect(createNativeFileStore('brimful').listFileNames().sort()).toEqual([
     '2027-01.json',
     '2027-01.json.previous',
     'main.json',
@@ -51,5 +51,5 @@ test('leaves no temporary file or journal after a save', () => {
 
 test('deletes every file', () => {
   deleteStoredData(saveThreeLogs());
-  expect(createNativeFileStore().listFileNames()).toEqual([]);
+  expect(createNativeFileStore('brimful').listFileNames()).toEqual([]);
 });

@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '@/services/fileStore';
 
-export function createNativeFileStore(): FileStore {
-  const directory = new Directory(Paths.document, 'brimful');
+export function createNativeFileStore(directoryName: string): FileStore {
+  const directory = new Directory(Paths.document, directoryName);
   // `rename` changes the URI of the File that it is called on, so no File is kept.
   const getFile = (name: string): File => new File(directory, name);
 

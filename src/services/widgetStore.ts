@@ -15,8 +15,10 @@ export interface WidgetContent extends Pick<AppState, 'formatters' | 'hasSaveFai
 export interface WidgetStore {
   /** False where a write from the background could erase a concurrent tap. */
   isWritableInBackground: boolean;
-  /** Returns the taps that were made while the app was not running. */
+  /** Returns the taps that no `write` has dropped yet. */
   readTaps(): Promise<WidgetTap[]>;
+  /** Stores a tap that was delivered to the app. Absent where the widget stores its taps itself. */
+  appendTap?(tap: WidgetTap): Promise<void>;
   /** Replaces the content and the taps, and redraws. `content` is null before onboarding. */
   write(content: WidgetContent | null, taps: WidgetTap[]): Promise<void>;
   /** Removes the content and every tap. */

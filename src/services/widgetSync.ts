@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getTapKey, type WidgetTap } from '@/domain/widgetTaps';
+import { getTapKey, parseTaps, type WidgetTap } from '@/domain/widgetTaps';
 import type { AppStore } from '@/store/appStore';
 import { saveStore } from '@/store/storageActions';
 import { applyWidgetTaps } from '@/store/widgetActions';
@@ -42,7 +42,7 @@ export function createWidgetSync(store: AppStore, services: Services): WidgetSyn
   const isUnsaved = (tap: WidgetTap): boolean => !savedTapKeys.has(getTapKey(tap));
 
   function importTaps(storedTaps: WidgetTap[]): void {
-    const taps = [...storedTaps, ...receivedTaps];
+    const taps = parseTaps([...storedTaps, ...receivedTaps]);
     if (!taps.some(isUnsaved) || !applyWidgetTaps(store, taps) || !saveStore(store)) return;
     savedTapKeys = new Set(taps.map(getTapKey));
     receivedTaps = [];
@@ -75,7 +75,11 @@ export function createWidgetSync(store: AppStore, services: Services): WidgetSyn
       store.subscribe((state, previousState) => {
         if (!shallow(selectWidgetInputs(state), selectWidgetInputs(previousState))) void publish();
       }),
-    receiveTap: (tap) => void receivedTaps.push(tap),
+    receiveTap(tap) {
+      receivedTaps.push(tap);
+      // The stored copy outlives the process if the save fails. The one in memory needs no disk.
+      enqueue(async () => widgetStore.appendTap?.(tap)).catch(ignoreError);
+    },
     importLogs: () => enqueue(async () => importTaps(await readTaps())),
     clear: () =>
       enqueue(() => {

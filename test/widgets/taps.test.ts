@@ -66,6 +66,16 @@ describe('a tap with the app closed', () => {
     expect(phone.listSavedAmounts()).toEqual([250]);
   });
 
+  test('whose save fails outlives the process', async () => {
+    const phone = await createPhone();
+    phone.services.fileStore.isDiskFull = true;
+    await phone.homeScreen.press(ADD_250);
+    phone.killProcess();
+    phone.services.fileStore.isDiskFull = false;
+    await phone.openApp();
+    expect(phone.listSavedAmounts()).toEqual([250]);
+  });
+
   test('is kept while the files are unreadable', async () => {
     const phone = await createPhone();
     phone.services.fileStore.unreadableFileNames.add('main.json');

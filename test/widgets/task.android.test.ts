@@ -77,6 +77,21 @@ test('the next update retries a failed save', async () => {
   expect(listSavedAmounts()).toEqual([250]);
 });
 
+test('a saved tap leaves no tap file', async () => {
+  const { homeScreen } = await createPhone();
+  await homeScreen.press(ADD_250);
+  expect(homeScreen.tapFiles.listFileNames()).toEqual([]);
+});
+
+test('a tap is logged when its tap file cannot be created', async () => {
+  const { homeScreen, listSavedAmounts } = await createPhone();
+  jest.spyOn(homeScreen.tapFiles, 'writeFile').mockImplementation(() => {
+    throw new Error('no inode left');
+  });
+  await homeScreen.press(ADD_250);
+  expect(listSavedAmounts()).toEqual([250]);
+});
+
 test('unreadable files show 0 without buttons', async () => {
   const { homeScreen, services } = await createPhone();
   services.fileStore.unreadableFileNames.add('main.json');

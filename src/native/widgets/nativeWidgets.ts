@@ -5,15 +5,16 @@ import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import type { AppRuntime } from '@/services/appRuntime';
 import type { WidgetStore } from '@/services/widgetStore';
 
-import { androidWidgetStore } from './android/androidWidgetStore';
+import { createAndroidWidgetStore } from './android/androidWidgetStore';
 import { handleWidgetEvent } from './android/handleWidgetEvent';
 import { renderIosWidget } from './ios/iosWidgetLayout';
 import { createIosWidgetStore } from './ios/iosWidgetStore';
 import { WIDGET_NAME } from './widgetIdentity';
+import { createNativeFileStore } from '../nativeFileStore';
 
 export function createNativeWidgetStore(): WidgetStore {
   return Platform.OS === 'android'
-    ? androidWidgetStore
+    ? createAndroidWidgetStore(createNativeFileStore('widget-taps'))
     : createIosWidgetStore(createWidget(WIDGET_NAME, renderIosWidget));
 }
 

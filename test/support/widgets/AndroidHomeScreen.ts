@@ -1,12 +1,13 @@
 import { AppRegistry } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
-import { androidWidgetStore } from '@/native/widgets/android/androidWidgetStore';
+import { createAndroidWidgetStore } from '@/native/widgets/android/androidWidgetStore';
 import { handleWidgetEvent } from '@/native/widgets/android/handleWidgetEvent';
 import type { AppRuntime } from '@/services/appRuntime';
 
 import { findButton, type HomeScreen, listNodes, type WidgetSize } from './homeScreen';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import { MemoryFileStore } from '../../../dev/fakes/MemoryFileStore';
 
 jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({ AndroidWidget: {} }));
 const nativeModule = jest.requireMock(
@@ -29,13 +30,14 @@ const isButton = ({ props }) => props.clickAction && props.clickAction !== 'OPEN
 export class AndroidHomeScreen implements HomeScreen {
   /** The latest light and dark trees, by widget id. */
   readonly pictures = new Map();
+  readonly tapFiles = new MemoryFileStore();
   private readonly task;
 
   constructor(
     private readonly services: FakeServices,
     getRuntime: () => AppRuntime,
   ) {
-    Object.assign(services, { widgetStore: { ...androidWidgetStore } });
+    Object.assign(services, { widgetStore: createAndroidWidgetStore(this.tapFiles) });
     nativeModule.getWidgetInfo = async () => Object.values(WIDGETS);
     nativeModule.drawWidgetById = (trees, _name, widgetId) => this.pictures.set(widgetId, trees);
 
