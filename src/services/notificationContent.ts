@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Supplement } from '@/domain/model';
 import { getReminderId, type Reminder } from '@/domain/reminders/reminder';
@@ -68,8 +69,27 @@ function createContent(reminder: Reminder, state: WordingState): Content {
   }
 }
 
+function getContentKey(reminder: Reminder): string {
+  if (reminder.target === 'smartWater') return `smartWater:${reminder.deficitMl}`;
+  if (reminder.target === 'dose') return `dose:${reminder.supplements.map(({ id }) => id).join()}`;
+  return reminder.target;
+}
+
+// Wording costs several times as much as planning, and a log changes only a few of the 64 texts.
+let cache = { inputs: [] as unknown[], contents: new Map<string, Content>() };
+
+function getCachedContent(reminder: Reminder, state: AppState): Content {
+  // `today` bounds the size of the cache.
+  const inputs = [state.formatters, state.profile, state.supplements, state.today];
+  if (!shallow(inputs, cache.inputs)) cache = { inputs, contents: new Map() };
+  const key = getContentKey(reminder);
+  const content = cache.contents.get(key) ?? createContent(reminder, state);
+  cache.contents.set(key, content);
+  return content;
+}
+
 /** Words `reminder` in the user's language and units. */
-export function createNotification(reminder: Reminder, state: WordingState): ScheduledNotification {
+export function createNotification(reminder: Reminder, state: AppState): ScheduledNotification {
   return {
     id: getReminderId(reminder),
     target: reminder.target,
@@ -77,6 +97,6 @@ export function createNotification(reminder: Reminder, state: WordingState): Sch
     refId: null,
     actionTitle: null,
     amountMl: null,
-    ...createContent(reminder, state),
+    ...getCachedContent(reminder, state),
   };
 }

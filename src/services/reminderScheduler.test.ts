@@ -1,5 +1,6 @@
 import { logDose, logWater } from '@/store/logActions';
 import { updateProfile } from '@/store/profileActions';
+import { addSupplement, updateSupplement } from '@/store/supplementActions';
 
 import { createAppRuntime } from './appRuntime';
 import { createTestRuntime } from '../../test/support/createTestRuntime';
@@ -9,6 +10,7 @@ import {
   formatFireTime,
   TOMORROW,
 } from '../../test/support/reminders/fixtures';
+import { VITAMIN_D } from '../../test/support/storeFixtures';
 import { setTimeZone } from '../../test/support/timeZone';
 
 const FIXED_WATER = { mode: 'fixed', fixedTimes: ['08:00'] };
@@ -85,6 +87,20 @@ describe('while the app is open', () => {
     updateProfile(store, { unitVolume: 'oz' });
     await jest.advanceTimersByTimeAsync(200);
     expect(notifier.listPendingNotifications()[0].actionTitle).toBe('Add 12 oz');
+  });
+
+  test('a renamed supplement rewords its pending entries', async () => {
+    const { store, notifier } = await startFixture();
+    const { id } = addSupplement(store, {
+      ...VITAMIN_D,
+      reminderMode: 'fixed',
+      fixedTimes: ['20:00'],
+    });
+    await jest.advanceTimersByTimeAsync(200);
+    updateSupplement(store, id, { name: 'Zinc' });
+    await jest.advanceTimersByTimeAsync(200);
+    const dose = notifier.listPendingNotifications().find(({ target }) => target === 'dose');
+    expect(dose.title).toBe('Time for Zinc');
   });
 
   test('a time zone change moves reminders to the new local time', async () => {

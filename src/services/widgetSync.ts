@@ -31,7 +31,7 @@ export function createWidgetSync(store: AppStore, services: Services): WidgetSyn
   let receivedTaps: WidgetTap[] = [];
   let savedTapKeys = new Set<string>();
 
-  function enqueue(operation: () => Promise<void>): Promise<void> {
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     const result = queue.then(operation);
     queue = result.catch(ignoreError);
     return result;
@@ -62,7 +62,7 @@ export function createWidgetSync(store: AppStore, services: Services): WidgetSyn
 
   /** Calls that arrive before the queued write has started share it. */
   function publish(): Promise<void> {
-    queuedPublish ??= enqueue(() => {
+    queuedPublish ??= enqueueOperation(() => {
       queuedPublish = null;
       return rewriteWidgetStore();
     }).catch(ignoreError);
@@ -78,11 +78,11 @@ export function createWidgetSync(store: AppStore, services: Services): WidgetSyn
     receiveTap(tap) {
       receivedTaps.push(tap);
       // The stored copy outlives the process if the save fails. The one in memory needs no disk.
-      enqueue(async () => widgetStore.appendTap?.(tap)).catch(ignoreError);
+      enqueueOperation(async () => widgetStore.appendTap?.(tap)).catch(ignoreError);
     },
-    importLogs: () => enqueue(async () => importTaps(await readTaps())),
+    importLogs: () => enqueueOperation(async () => importTaps(await readTaps())),
     clear: () =>
-      enqueue(() => {
+      enqueueOperation(() => {
         receivedTaps = [];
         return widgetStore.clear();
       }),
