@@ -44,7 +44,9 @@ export function applyDeviceOptions(services: FakeServices, query: URLSearchParam
   const scenario = query.get('scenario');
   if (isScenarioName(scenario)) applyScenario(services, scenario);
   saveVolumeUnit(services, query);
-  const { notifier } = services;
+  const { notifier, fileStore } = services;
+  // The fake notifier does not persist, so a reload keeps the answer that onboarding gave.
+  if (fileStore.hasFile(MAIN_FILE_NAME)) notifier.permission = 'granted';
   notifier.permission = findOption(PERMISSIONS, query.get('permission')) ?? notifier.permission;
   injectStorageFault(services, query.get('fault'));
 }

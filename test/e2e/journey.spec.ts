@@ -125,3 +125,14 @@ test('a desktop window shows the app in a frame, with working notification contr
   await getButton(page, 'Add 250 ml').and(page.locator('.control')).click();
   await expectWaterTotal(page.frameLocator('iframe'), '250 of 2,800 ml');
 });
+
+for (const platform of ['iOS', 'Android']) {
+  test(`the ${platform} widget beside the framed app logs a drink`, async ({ page }) => {
+    await page.setViewportSize({ width: 1400, height: 950 });
+    await page.goto(`/?scenario=onboarded&${AFTERNOON}`);
+    await getButton(page.getByLabel(`${platform} widgets`), 'Add 500 ml of water')
+      .first()
+      .click();
+    await expectWaterTotal(page.frameLocator('iframe'), '500 of 2,800 ml');
+  });
+}

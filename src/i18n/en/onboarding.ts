@@ -1,5 +1,5 @@
 export const onboarding = {
-  tagline: 'Water, protein and supplements in a tap.\nReminders only when you need them.',
+  tagline: 'Water, protein and supplements in a tap. Reminders only when you need them.',
   privacy: 'No account. Everything stays on your phone.',
   getStarted: 'Get started',
   skip: 'Skip',

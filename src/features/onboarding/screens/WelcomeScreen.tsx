@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.gutter,
   },
   name: { marginTop: SPACE.lg },
-  tagline: { maxWidth: 340 },
+  tagline: { maxWidth: 320 },
   privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   privacyText: { flexShrink: 1 },
   button: { marginHorizontal: SPACE.gutter, marginVertical: SPACE.gap },

@@ -33,7 +33,7 @@ export function renderIosWidget(
   const isDark = environment.colorScheme === 'dark';
   const isMedium = environment.widgetFamily === 'systemMedium';
   const isTinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
-  const expand = frame({ maxWidth: Infinity, maxHeight: Infinity });
+  const fullSizeFrame = frame({ maxWidth: Infinity, maxHeight: Infinity });
 
   // The props are empty for the placeholder and when the store is unreadable.
   const gray = { accent: '#8E8E93', glass: '#8E8E931A', outline: '#8E8E938C' };
@@ -50,7 +50,7 @@ export function renderIosWidget(
     const legacyBackground = environment.widgetContentMargins ? [] : [background(theme.surface)];
     const modifiers = [
       padding({ horizontal: isMedium ? 16 : 12, vertical: isMedium ? 6 : 12 }),
-      expand,
+      fullSizeFrame,
     ].concat(
       legacyBackground,
       containerBackground(theme.surface, 'widget'),
@@ -91,7 +91,7 @@ export function renderIosWidget(
       startPoint: { x: 0, y: 0 },
       endPoint: { x: 0, y: 1 },
     };
-    const paint = (
+    const createShapeModifiers = (
       color: string,
       size: [number, number],
       x: number,
@@ -135,8 +135,8 @@ export function renderIosWidget(
             clipped(),
           ]}
         >
-          <Ellipse modifiers={paint(colors.backWave, [50, 16], -13, 0)} />
-          <Ellipse modifiers={paint(colors.liquidTop, [56, 22], 14, 0.5)} />
+          <Ellipse modifiers={createShapeModifiers(colors.backWave, [50, 16], -13, 0)} />
+          <Ellipse modifiers={createShapeModifiers(colors.liquidTop, [56, 22], 14, 0.5)} />
         </ZStack>
         <Rectangle modifiers={[foregroundStyle(gradient), frame({ height: depth })]} />
       </VStack>
@@ -164,13 +164,20 @@ export function renderIosWidget(
             {renderOutline(14, 'bottom')}
           </VStack>
           {level > 0 && liquid}
-          {level > 0.2 && <Circle modifiers={paint('#FFFFFF59', [4, 4], 10, -13)} />}
-          {level > 0.35 && <Circle modifiers={paint('#FFFFFF59', [2.4, 2.4], -4, -28)} />}
-          <Capsule modifiers={paint('#FFFFFF4D', [2.6, 66], -19, -22)} />
+          {level > 0.2 && <Circle modifiers={createShapeModifiers('#FFFFFF59', [4, 4], 10, -13)} />}
+          {level > 0.35 && (
+            <Circle modifiers={createShapeModifiers('#FFFFFF59', [2.4, 2.4], -4, -28)} />
+          )}
+          <Capsule modifiers={createShapeModifiers('#FFFFFF4D', [2.6, 66], -19, -22)} />
           {[0.25, 0.5, 0.75].map((ratio) => (
             <Capsule
               key={ratio}
-              modifiers={paint(colors.accent + '73', [4, 1], 20, -3 - toDepth(ratio) / unit)}
+              modifiers={createShapeModifiers(
+                colors.accent + '73',
+                [4, 1],
+                20,
+                -3 - toDepth(ratio) / unit,
+              )}
             />
           ))}
         </ZStack>
@@ -191,7 +198,7 @@ export function renderIosWidget(
   }
 
   const { goalMl, mlPerUnit, languageTag } = data;
-  const fill = (template: string, values: Record<string, string>): string =>
+  const fillTemplate = (template: string, values: Record<string, string>): string =>
     template.replace(/[{][{](.+?)[}][}]/g, (_, name: string) => values[name] ?? '');
   const toTenths = (amountMl: number): number => Math.round((amountMl / mlPerUnit) * 10);
   const formatNumber = (value: number): string => value.toLocaleString(languageTag);
@@ -231,7 +238,7 @@ export function renderIosWidget(
         const deficitMl = expectedMl - nextTotalMl;
         if (fireAtMs <= nowMs || deficitMl < data.deficitThresholdMl) return { id };
         const deficit = formatAmount(Math.round(deficitMl / mlPerUnit));
-        return { id, fireAtMs, body: fill(data.reminderTemplate, { deficit }) };
+        return { id, fireAtMs, body: fillTemplate(data.reminderTemplate, { deficit }) };
       });
     return { taps: nextTaps, reminderUpdates };
   };
@@ -245,12 +252,14 @@ export function renderIosWidget(
     goal: formatVolume(goalMl),
     percent: formatNumber(Math.min(Math.round(level * 100), level < 1 ? 99 : Infinity)),
   };
-  const goal = fill(strings.goal, values);
-  const percent = fill(strings.percent, values);
+  const goal = fillTemplate(strings.goal, values);
+  const percent = fillTemplate(strings.percent, values);
   const labelModifiers = [
     frame({ maxWidth: Infinity, alignment: 'leading' }),
     accessibilityElement('ignore'),
-    accessibilityLabel(fill(level >= 1 ? strings.goalMetLabel : strings.progressLabel, values)),
+    accessibilityLabel(
+      fillTemplate(level >= 1 ? strings.goalMetLabel : strings.progressLabel, values),
+    ),
   ];
 
   const addButtons = (
@@ -261,7 +270,7 @@ export function renderIosWidget(
           target={'add-' + index}
           modifiers={[
             buttonStyle('plain'),
-            accessibilityLabel(fill(strings.addLabel, { amount: formatVolume(amountMl) })),
+            accessibilityLabel(fillTemplate(strings.addLabel, { amount: formatVolume(amountMl) })),
           ]}
           onPress={() => {
             const id = 'widget-' + Date.now().toString(36) + Math.random().toString(36).slice(1);
@@ -271,13 +280,13 @@ export function renderIosWidget(
           <ZStack
             modifiers={[
               padding({ horizontal: 4 }),
-              expand,
+              fullSizeFrame,
               frame({ height: 44 }),
               background(theme.buttonFill, shapes.roundedRectangle({ cornerRadius: 16 })),
             ]}
           >
             {renderText(
-              fill(strings.add, {
+              fillTemplate(strings.add, {
                 amount: isMedium ? formatVolume(amountMl) : formatNumber(toTenths(amountMl) / 10),
               }),
               15,
@@ -293,7 +302,7 @@ export function renderIosWidget(
   if (!isMedium) {
     return renderCard(
       <VStack spacing={0}>
-        <HStack spacing={9} modifiers={[expand, padding({ bottom: 2 })]}>
+        <HStack spacing={9} modifiers={[fullSizeFrame, padding({ bottom: 2 })]}>
           {renderVessel(level, 76)}
           <VStack alignment="leading" spacing={3} modifiers={labelModifiers}>
             {renderText(values.total, 26, 'heavy', theme.foreground)}
@@ -321,13 +330,13 @@ export function renderIosWidget(
           <VStack alignment="leading" spacing={3} modifiers={labelModifiers}>
             {renderText(values.total, 32, 'heavy', theme.foreground)}
             {renderText(
-              fill(strings.pair, { first: goal, second: percent }),
+              fillTemplate(strings.pair, { first: goal, second: percent }),
               13,
               'semibold',
               theme.secondary,
             )}
             {renderText(
-              time ? fill(strings.lastDrink, { time }) : strings.noDrinks,
+              time ? fillTemplate(strings.lastDrink, { time }) : strings.noDrinks,
               13,
               'semibold',
               theme.secondary,
@@ -340,7 +349,7 @@ export function renderIosWidget(
               modifiers={[
                 buttonStyle('plain'),
                 accessibilityLabel(
-                  fill(strings.undoLabel, { amount: formatVolume(lastDrink.amountMl) }),
+                  fillTemplate(strings.undoLabel, { amount: formatVolume(lastDrink.amountMl) }),
                 ),
               ]}
               onPress={() => recordTap('undo', lastDrink)}
