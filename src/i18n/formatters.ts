@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Weekday } from '@/domain/days';
 import type { DayKey, DoseUnit, Instant, TimeOfDay, VolumeUnit, WeightUnit } from '@/domain/model';
 import { toTimeOfDay } from '@/domain/timeOfDay';
-import { convertFromMl } from '@/domain/volume';
+import { convertFromMl, ML_PER_OZ } from '@/domain/volume';
 import { convertFromKg } from '@/domain/weight';
 
 export interface LocaleSettings {
@@ -36,6 +36,8 @@ export interface Formatters {
   formatAmount(value: number, unit: string): string;
   /** `formatVolume(250, 'oz')` is "8.5 oz". */
   formatVolume(amountMl: number, unit: VolumeUnit): string;
+  /** Rounds to whole units: `formatDeficit(250, 'oz')` is "8 oz". */
+  formatDeficit(deficitMl: number, unit: VolumeUnit): string;
   formatWeight(weightKg: number, unit: WeightUnit): string;
   formatDose(dose: { doseAmount: number; doseUnit: DoseUnit }): string;
   formatTimeOfDay(time: TimeOfDay): string;
@@ -81,6 +83,8 @@ export function createFormatters(locale: LocaleSettings): Formatters {
     formatTimeOfDay,
     formatInput: (value) => String(value).replace('.', decimalSeparator),
     formatVolume: (amountMl, unit) => formatAmount(convertFromMl(amountMl, unit), unit),
+    formatDeficit: (deficitMl, unit) =>
+      formatAmount(Math.round(unit === 'oz' ? deficitMl / ML_PER_OZ : deficitMl), unit),
     formatWeight: (weightKg, unit) => formatAmount(convertFromKg(weightKg, unit), unit),
     formatDose: ({ doseAmount, doseUnit }) =>
       formatAmount(doseAmount, t(`common.doseUnit.${doseUnit}`, { count: doseAmount })),

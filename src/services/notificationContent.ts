@@ -4,17 +4,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Supplement } from '@/domain/model';
 import { getReminderId, type Reminder } from '@/domain/reminders/reminder';
 import type { ScheduledNotification } from '@/domain/scheduledNotification';
-import { ML_PER_OZ } from '@/domain/volume';
 import type { AppState } from '@/store/appStore';
 
 type WordingState = Pick<AppState, 'formatters' | 'profile'>;
 type Content = Pick<ScheduledNotification, 'title' | 'body'> & Partial<ScheduledNotification>;
-
-/** Formats `deficitMl` in whole units of the user's choice: "263 ml" or "8 oz". */
-export function formatDeficit(deficitMl: number, { formatters, profile }: WordingState): string {
-  const deficit = profile.unitVolume === 'oz' ? deficitMl / ML_PER_OZ : deficitMl;
-  return formatters.formatAmount(Math.round(deficit), profile.unitVolume);
-}
 
 function createWaterContent(body: string, { formatters, profile }: WordingState): Content {
   const [, amountMl] = profile.quickAddMl;
@@ -53,7 +46,7 @@ function createDoseContent(supplements: Supplement[], { formatters }: WordingSta
 function createContent(reminder: Reminder, state: WordingState): Content {
   switch (reminder.target) {
     case 'smartWater': {
-      const deficit = formatDeficit(reminder.deficitMl, state);
+      const deficit = state.formatters.formatDeficit(reminder.deficitMl, state.profile.unitVolume);
       return createWaterContent(t('reminders.notification.smartBody', { deficit }), state);
     }
     case 'water':

@@ -76,6 +76,12 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+test('rounds a deficit of 250 ml to 8 oz, as the reminder does', async () => {
+  const { store } = await renderApp({ now: '2027-01-14T09:00' });
+  act(() => updateProfile(store, { unitVolume: 'oz', waterGoalMl: 2000 }));
+  expect(screen.getByText(/behind$/)).toHaveTextContent('8 oz behind');
+});
+
 test('meets a goal of 64 oz with eight logs of 8 oz', async () => {
   const { store } = await renderApp();
   act(() => updateProfile(store, { unitVolume: 'oz', waterGoalMl: 1892 }));

@@ -6,7 +6,6 @@ import { getDisplayedWaterTotal } from '@/domain/daySummary';
 import { calculateExpectedMl, PACE_DEFICIT_THRESHOLD_ML } from '@/domain/pace';
 import type { Reminder } from '@/domain/reminders/reminder';
 import { toTimeOfDay } from '@/domain/timeOfDay';
-import { formatDeficit } from '@/services/notificationContent';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { useFormatters } from '@/shared/hooks/useFormatters';
@@ -38,7 +37,7 @@ export function SmartPaceCard({ plan }: SmartPaceCardProps): ReactNode {
   const model = createPaceChartModel({ hours: profile, summary, nowMs, nextNudgeMs });
   const hue = summary.isWaterGoalMet ? 'success' : 'water';
   const statusHue = summary.isWaterGoalMet ? 'success' : 'neutral';
-  const threshold = formatDeficit(PACE_DEFICIT_THRESHOLD_ML, { formatters, profile });
+  const threshold = formatters.formatDeficit(PACE_DEFICIT_THRESHOLD_ML, unitVolume);
   const expectedMl = calculateExpectedMl(profile, summary.waterGoalMl, toTimeOfDay(nowMs));
   const amounts = {
     intake: formatters.formatAmount(getDisplayedWaterTotal(summary, unitVolume), unitVolume),

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { convertFromMl } from '@/domain/volume';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { useFormatters } from '@/shared/hooks/useFormatters';
@@ -26,16 +25,16 @@ interface PaceBadgeProps {
 export function PaceBadge({ pace }: PaceBadgeProps): ReactNode {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
-  const { formatAmount } = useFormatters();
+  const { formatDeficit } = useFormatters();
   const unit = useStoreState((state) => state.profile.unitVolume);
   const { hue, icon, textKey } = APPEARANCES[pace.type];
-  const deficit = pace.type === 'behind' ? Math.round(convertFromMl(pace.deficitMl, unit)) : 0;
+  const deficitMl = pace.type === 'behind' ? pace.deficitMl : 0;
 
   return (
     <View style={[styles.badge, { backgroundColor: palette[hue].tint }]}>
       {icon && <Icon name={icon} size={14} color={palette[hue].text} />}
       <AppText variant="captionStrong" tone={hue} style={styles.text}>
-        {t(textKey, { amount: formatAmount(deficit, unit) })}
+        {t(textKey, { amount: formatDeficit(deficitMl, unit) })}
       </AppText>
     </View>
   );
