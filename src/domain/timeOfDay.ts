@@ -12,6 +12,11 @@ export function fromMinuteOfDay(minuteOfDay: number): TimeOfDay {
   return `${padToTwoDigits(Math.floor(minuteOfDay / 60))}:${padToTwoDigits(minuteOfDay % 60)}`;
 }
 
+/** Counts the minutes between two minutes of the day. An earlier `endMinute` is on the next day. */
+export function countMinutesBetween(startMinute: number, endMinute: number): number {
+  return (endMinute - startMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
 /** Returns the wall-clock time of `time` in the current time zone. */
 export function toTimeOfDay(time: Date | Instant | number): TimeOfDay {
   const date = new Date(time);

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Supplement } from '@/domain/model';
-import { getReminderId, type Reminder } from '@/domain/reminders/reminder';
+import { getReminderId, getSubjectKey, type Reminder } from '@/domain/reminders/reminder';
 import type { ScheduledNotification } from '@/domain/scheduledNotification';
 import type { AppState } from '@/store/appStore';
 
@@ -63,9 +63,9 @@ function createContent(reminder: Reminder, state: WordingState): Content {
 }
 
 function getContentKey(reminder: Reminder): string {
-  if (reminder.target === 'smartWater') return `smartWater:${reminder.deficitMl}`;
-  if (reminder.target === 'dose') return `dose:${reminder.supplements.map(({ id }) => id).join()}`;
-  return reminder.target;
+  return reminder.target === 'smartWater'
+    ? `smartWater:${reminder.deficitMl}`
+    : getSubjectKey(reminder);
 }
 
 // Wording costs several times as much as planning, and a log changes only a few of the 64 texts.

@@ -37,6 +37,13 @@ export function getReminderId({ target, fireAtMs }: Reminder): string {
   return `${target}-${new Date(fireAtMs).toISOString()}`;
 }
 
+/** The key is the same for every reminder of one target, or of one group of supplements. */
+export function getSubjectKey(reminder: Reminder): string {
+  return reminder.target === 'dose'
+    ? `dose:${reminder.supplements.map(({ id }) => id).join()}`
+    : reminder.target;
+}
+
 export function compareByFireTime(first: Reminder, second: Reminder): number {
   return first.fireAtMs - second.fireAtMs;
 }

@@ -3,16 +3,12 @@ import type { DayKey, ReminderSetting, TimeOfDay } from '../model';
 import type { WakingHours } from '../pace';
 import {
   combineDayAndTime,
+  countMinutesBetween,
   fromMinuteOfDay,
   MINUTES_PER_DAY,
   MS_PER_MINUTE,
   toMinuteOfDay,
 } from '../timeOfDay';
-
-/** Returns the length of a window. An `end` before `start` is on the next day. */
-function countWindowMinutes(start: TimeOfDay, end: TimeOfDay): number {
-  return (toMinuteOfDay(end) - toMinuteOfDay(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-}
 
 /** Lists the minutes of the day from `start` through `end` at steps of `intervalMin`. */
 export function listIntervalMinutes(
@@ -21,7 +17,7 @@ export function listIntervalMinutes(
   intervalMin: number,
 ): number[] {
   const startMinute = toMinuteOfDay(start);
-  const windowMinutes = countWindowMinutes(start, end);
+  const windowMinutes = countMinutesBetween(startMinute, toMinuteOfDay(end));
   const minutes = [];
   for (let offset = 0; offset <= windowMinutes; offset += intervalMin) {
     minutes.push((startMinute + offset) % MINUTES_PER_DAY);

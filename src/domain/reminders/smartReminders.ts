@@ -5,8 +5,8 @@ import { findDayState } from '../history';
 import type { Instant, Profile } from '../model';
 import { calculateExpectedMl, PACE_DEFICIT_THRESHOLD_ML, type WakingHours } from '../pace';
 import {
+  countMinutesBetween,
   fromMinuteOfDay,
-  MINUTES_PER_DAY,
   MS_PER_MINUTE,
   toMinuteOfDay,
   toTimeOfDay,
@@ -27,11 +27,10 @@ interface SmartDay {
 
 /** Lists the minutes of a calendar day at which the pace is checked, in ascending order. */
 function listCheckMinutes({ wakeTime, sleepTime }: WakingHours): number[] {
-  const countMinutesUntilSleep = (minute: number): number =>
-    (toMinuteOfDay(sleepTime) - minute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const sleepMinute = toMinuteOfDay(sleepTime);
   return listIntervalMinutes(wakeTime, sleepTime, CHECK_INTERVAL_MIN)
     .slice(1)
-    .filter((minute) => countMinutesUntilSleep(minute) > QUIET_MINUTES_BEFORE_SLEEP)
+    .filter((minute) => countMinutesBetween(minute, sleepMinute) > QUIET_MINUTES_BEFORE_SLEEP)
     .sort((first, second) => first - second);
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { WakingHours } from '@/domain/pace';
-import { MINUTES_PER_DAY, toMinuteOfDay } from '@/domain/timeOfDay';
+import { countMinutesBetween, MINUTES_PER_DAY, toMinuteOfDay } from '@/domain/timeOfDay';
 import { AppText } from '@/shared/components/AppText';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { useAppTheme } from '@/shared/providers/AppThemeProvider';
@@ -38,7 +38,7 @@ export function DayDial({ hours }: DayDialProps): ReactNode {
   const { palette } = useAppTheme();
   const wakeMinute = toMinuteOfDay(hours.wakeTime);
   const sleepMinute = toMinuteOfDay(hours.sleepTime);
-  const awakeMinutes = (sleepMinute - wakeMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const awakeMinutes = countMinutesBetween(wakeMinute, sleepMinute);
   const duration = { hours: Math.floor(awakeMinutes / 60), minutes: awakeMinutes % 60 };
 
   return (

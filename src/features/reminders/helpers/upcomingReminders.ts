@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { shiftDay, toDayKey } from '@/domain/days';
 import type { DayKey, LogType } from '@/domain/model';
-import type { Reminder } from '@/domain/reminders/reminder';
+import { getSubjectKey, type Reminder } from '@/domain/reminders/reminder';
 import type { Formatters } from '@/i18n/formatters';
 import { joinSupplementNames } from '@/services/notificationContent';
 
@@ -35,12 +35,6 @@ function describeReminder(reminder: Reminder, formatters: Formatters): RowText {
   const type = reminder.target === 'protein' ? 'protein' : 'water';
   const detailKey = reminder.target === 'smartWater' ? 'smartWater' : type;
   return { type, title: t(`common.${type}`), detail: t(`reminders.upcoming.${detailKey}`) };
-}
-
-function getSubjectKey(reminder: Reminder): string {
-  return reminder.target === 'dose'
-    ? reminder.supplements.map(({ id }) => id).join()
-    : reminder.target;
 }
 
 function describeLaterDay(day: DayKey, today: DayKey, formatters: Formatters): string {
